@@ -11,6 +11,7 @@ const untranspiledPackages = [
   'nativewind',
   'pretendard',
   'toastify-react-native',
+  'yaml',
 ];
 
 function createNodeProject(displayName, options) {
