@@ -1,0 +1,109 @@
+// Package jobs runs background work through asynq. Redis may lose a task at any time, so work that
+// must happen is a PostgreSQL row that a periodic task enqueues again, and every handler is
+// idempotent.
+package jobs
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"log/slog"
+	"time"
+
+	"github.com/hibiken/asynq"
+	"github.com/redis/go-redis/v9"
+)
+
+const (
+	workerCount     = 4
+	maxRetryCount   = 3
+	enqueueTimeout  = 500 * time.Millisecond
+	shutdownTimeout = 10 * time.Second
+	// uniqueDuration is how long an unfinished task suppresses an identical one.
+	uniqueDuration = 45 * time.Second
+)
+
+// Cron specifications for Schedule, in UTC.
+const (
+	EveryMinute = "* * * * *"
+	EveryHour   = "17 * * * *"
+)
+
+// Queue enqueues tasks and, once started, processes them. Register tasks before Start.
+type Queue struct {
+	client    *asynq.Client
+	server    *asynq.Server
+	scheduler *asynq.Scheduler
+	mux       *asynq.ServeMux
+	cronSpecs map[string]string
+	logger    *slog.Logger
+}
+
+// NewQueue returns a Queue whose idle worker checks for tasks every pollInterval.
+func NewQueue(redisClient *redis.Client, pollInterval time.Duration, logger *slog.Logger) *Queue {
+	return &Queue{
+		client: asynq.NewClientFromRedisClient(redisClient),
+		server: asynq.NewServerFromRedisClient(redisClient, asynq.Config{
+			Concurrency:       workerCount,
+			TaskCheckInterval: pollInterval,
+			ShutdownTimeout:   shutdownTimeout,
+			Logger:            asynqLogger{logger},
+			ErrorHandler: asynq.ErrorHandlerFunc(func(ctx context.Context, task *asynq.Task, err error) {
+				logger.ErrorContext(ctx, "task failed", "taskType", task.Type(), "error", err)
+			}),
+		}),
+		scheduler: asynq.NewSchedulerFromRedisClient(redisClient, &asynq.SchedulerOpts{Logger: asynqLogger{logger}}),
+		mux:       asynq.NewServeMux(),
+		cronSpecs: map[string]string{},
+		logger:    logger,
+	}
+}
+
+// Handle registers the handler of taskType. An error from it causes up to three retries.
+func (q *Queue) Handle(taskType string, handle func(ctx context.Context, payload string) error) {
+	q.mux.HandleFunc(taskType, func(ctx context.Context, task *asynq.Task) error {
+		return handle(ctx, string(task.Payload()))
+	})
+}
+
+// Schedule registers a periodic task. With several processes it may run more than once a period.
+func (q *Queue) Schedule(taskType, cronSpec string, run func(ctx context.Context) error) {
+	q.cronSpecs[taskType] = cronSpec
+	q.Handle(taskType, func(ctx context.Context, _ string) error { return run(ctx) })
+}
+
+// Enqueue submits a task unless an identical one is pending. A failure is logged and not returned,
+// so that a Redis outage fails no request.
+func (q *Queue) Enqueue(ctx context.Context, taskType, payload string) {
+	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), enqueueTimeout)
+	defer cancel()
+	task := asynq.NewTask(taskType, []byte(payload), asynq.MaxRetry(maxRetryCount), asynq.Unique(uniqueDuration))
+	if _, err := q.client.EnqueueContext(ctx, task); err != nil && !errors.Is(err, asynq.ErrDuplicateTask) {
+		q.logger.WarnContext(ctx, "enqueue failed", "taskType", taskType, "error", err)
+	}
+}
+
+// RunTask calls the handler of taskType in the calling goroutine, without Redis.
+func (q *Queue) RunTask(ctx context.Context, taskType, payload string) error {
+	return q.mux.ProcessTask(ctx, asynq.NewTask(taskType, []byte(payload)))
+}
+
+// Start starts the worker and the scheduler. It succeeds while Redis is down.
+func (q *Queue) Start() error {
+	for taskType, cronSpec := range q.cronSpecs {
+		task := asynq.NewTask(taskType, nil, asynq.MaxRetry(0), asynq.Unique(uniqueDuration))
+		if _, err := q.scheduler.Register(cronSpec, task); err != nil {
+			return fmt.Errorf("schedule task %s: %w", taskType, err)
+		}
+	}
+	if err := q.server.Start(q.mux); err != nil {
+		return fmt.Errorf("start worker: %w", err)
+	}
+	return q.scheduler.Start()
+}
+
+// Stop waits for running tasks and requeues those that exceed the shutdown timeout.
+func (q *Queue) Stop() {
+	q.scheduler.Shutdown()
+	q.server.Shutdown()
+}
