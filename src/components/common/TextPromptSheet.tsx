@@ -1,0 +1,51 @@
+import { FormSheet } from './FormSheet';
+import { FormTextField } from './FormTextField';
+import type { TextFieldProps } from './TextField';
+
+interface TextPromptSheetProps extends Pick<
+  TextFieldProps,
+  'label' | 'hint' | 'placeholder' | 'multiline' | 'autoCapitalize'
+> {
+  isVisible: boolean;
+  title: string;
+  subtitle?: string;
+  submitLabel: string;
+  isDestructive?: boolean;
+  initialText?: string;
+  maxLength: number;
+  requiredMessage?: string;
+  validate?: (text: string) => string | undefined;
+  onSubmit: (text: string) => unknown;
+  onClose: () => void;
+}
+
+/** A FormSheet with one text field: a rename, a reason, or a name typed to confirm. */
+export function TextPromptSheet({
+  isVisible,
+  title,
+  subtitle,
+  submitLabel,
+  isDestructive,
+  initialText = '',
+  onSubmit,
+  onClose,
+  ...fieldProps
+}: TextPromptSheetProps) {
+  return (
+    <FormSheet
+      {...{ isVisible, title, subtitle, submitLabel, isDestructive, onClose }}
+      defaultValues={{ text: initialText }}
+      onSubmit={({ text }) => onSubmit(text)}
+    >
+      {({ control }, submit) => (
+        <FormTextField
+          control={control}
+          name="text"
+          autoFocus
+          onSubmitEditing={fieldProps.multiline ? undefined : submit}
+          {...fieldProps}
+        />
+      )}
+    </FormSheet>
+  );
+}
