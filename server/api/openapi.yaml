@@ -348,6 +348,202 @@ paths:
           description: The archive.
           content: { application/zip: { schema: { type: string, format: binary } } }
         default: { $ref: '#/components/responses/Error' }
+  /s/{token}:
+    parameters:
+      - $ref: '#/components/parameters/LinkToken'
+    get:
+      operationId: getLink
+      description: >-
+        The client page, or its content with `Accept: application/json`. On every `/s/` route a
+        revoked, expired, deleted or unknown link is the same 404 `linkUnavailable`, as a page when
+        the request prefers HTML.
+      security: []
+      parameters:
+        - $ref: '#/components/parameters/LinkTab'
+        - $ref: '#/components/parameters/LinkFilter'
+      responses:
+        '200':
+          description: What the link shows. `view` and `filter` affect only the page.
+          content:
+            text/html: { schema: { type: string } }
+            application/json: { schema: { $ref: '#/components/schemas/LinkView' } }
+        default: { $ref: '#/components/responses/Error' }
+  /s/{token}/photos/{photoId}:
+    parameters:
+      - $ref: '#/components/parameters/LinkToken'
+      - $ref: '#/components/parameters/PhotoId'
+    get:
+      operationId: getLinkPhotoPage
+      description: >-
+        The page of one photo, with `pin` selected. `view` and `filter` name the list to return to.
+      security: []
+      parameters:
+        - { name: pin, in: query, schema: { $ref: '#/components/schemas/Id' } }
+        - $ref: '#/components/parameters/LinkTab'
+        - $ref: '#/components/parameters/LinkFilter'
+      responses:
+        '200':
+          description: The page.
+          content: { text/html: { schema: { type: string } } }
+        default: { $ref: '#/components/responses/Error' }
+  /s/{token}/images/{imageId}:
+    parameters:
+      - $ref: '#/components/parameters/LinkToken'
+    get:
+      operationId: getLinkImage
+      description: >-
+        A rendition of a photo or a fix photo, at a URL taken from `LinkView`. An altered or
+        expired URL is 403 `forbidden`.
+      security: []
+      parameters:
+        - { name: imageId, in: path, required: true, schema: { $ref: '#/components/schemas/Id' } }
+        - {
+            name: size,
+            in: query,
+            required: true,
+            schema: { $ref: '#/components/schemas/RenditionSize' },
+          }
+        - { name: expires, in: query, required: true, schema: { type: integer, format: int64 } }
+        - { name: signature, in: query, required: true, schema: { type: string, maxLength: 64 } }
+      responses:
+        '200':
+          description: The image.
+          content: { image/jpeg: { schema: { type: string, format: binary } } }
+        default: { $ref: '#/components/responses/Error' }
+  /s/{token}/logo:
+    parameters:
+      - $ref: '#/components/parameters/LinkToken'
+    get:
+      operationId: getLinkLogo
+      description: >-
+        The organisation's logo; 404 if it has none.
+      security: []
+      responses:
+        '200':
+          description: The image.
+          content: { image/jpeg: { schema: { type: string, format: binary } } }
+        default: { $ref: '#/components/responses/Error' }
+  /s/{token}/photos/{photoId}/download:
+    parameters:
+      - $ref: '#/components/parameters/LinkToken'
+      - $ref: '#/components/parameters/PhotoId'
+    get:
+      operationId: downloadLinkPhoto
+      description: >-
+        The full-size photo without metadata; 404 unless `allowDownload`.
+      security: []
+      responses:
+        '200':
+          description: The photo.
+          content: { image/jpeg: { schema: { type: string, format: binary } } }
+        default: { $ref: '#/components/responses/Error' }
+  /s/{token}/photos.zip:
+    parameters:
+      - $ref: '#/components/parameters/LinkToken'
+    get:
+      operationId: downloadLinkArchive
+      description: >-
+        Streams every photo of the link without metadata; 404 unless `allowDownload`.
+      security: []
+      responses:
+        '200':
+          description: The archive.
+          content: { application/zip: { schema: { type: string, format: binary } } }
+        default: { $ref: '#/components/responses/Error' }
+  /s/{token}/report.pdf:
+    parameters:
+      - $ref: '#/components/parameters/LinkToken'
+    get:
+      operationId: downloadLinkReport
+      description: >-
+        A PDF of what the link shows; 404 unless `allowDownload`.
+      security: []
+      responses:
+        '200':
+          description: The report.
+          content: { application/pdf: { schema: { type: string, format: binary } } }
+        '202': { description: The report is being built. Repeat the request after `Retry-After`. }
+        default: { $ref: '#/components/responses/Error' }
+  /s/{token}/comments:
+    parameters:
+      - $ref: '#/components/parameters/LinkToken'
+    post:
+      operationId: postLinkComment
+      description: >-
+        Stores a comment with its HTML tags removed. 404 `notFound` for a pin outside the link, 403
+        `commentsClosed` in an archived project, 429 above 10 a minute per link.
+      security: []
+      requestBody:
+        required: true
+        content:
+          { application/json: { schema: { $ref: '#/components/schemas/LinkCommentCreate' } } }
+      responses:
+        '201':
+          description: The comment.
+          content: { application/json: { schema: { $ref: '#/components/schemas/LinkComment' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /s/{token}/pins/{pinId}/fix-reports:
+    parameters:
+      - $ref: '#/components/parameters/LinkToken'
+    post:
+      operationId: postLinkFixReport
+      description: >-
+        Marks an open snag as ready to check; 404 unless `allowFixReports`, 409 `conflict` if the
+        snag is resolved or already awaits a check. It counts towards the comment limit.
+      security: []
+      parameters:
+        - { name: pinId, in: path, required: true, schema: { $ref: '#/components/schemas/Id' } }
+      requestBody:
+        required: true
+        content:
+          { multipart/form-data: { schema: { $ref: '#/components/schemas/LinkFixReportCreate' } } }
+      responses:
+        '201':
+          description: The report's entry in the snag's comments.
+          content: { application/json: { schema: { $ref: '#/components/schemas/LinkComment' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /s/{token}/sign-off:
+    parameters:
+      - $ref: '#/components/parameters/LinkToken'
+    get:
+      operationId: getLinkSignOffPage
+      description: >-
+        The sign-off page; 404 unless `allowSignOff`.
+      security: []
+      responses:
+        '200':
+          description: The page.
+          content: { text/html: { schema: { type: string } } }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: postLinkSignOff
+      description: >-
+        Records a signature; 404 unless `allowSignOff`, 409 `listChanged` if `listDigest` is no
+        longer the link's.
+      security: []
+      requestBody:
+        required: true
+        content:
+          { application/json: { schema: { $ref: '#/components/schemas/LinkSignOffCreate' } } }
+      responses:
+        '201':
+          description: The sign-off.
+          content: { application/json: { schema: { $ref: '#/components/schemas/LinkSignOff' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /link-assets/{version}/{fileName}:
+    get:
+      operationId: getLinkAsset
+      description: >-
+        The client page's stylesheet, scripts, font and icon. `version` is a digest of their content.
+      security: []
+      parameters:
+        - { name: version, in: path, required: true, schema: { type: string } }
+        - { name: fileName, in: path, required: true, schema: { type: string } }
+      responses:
+        '200':
+          description: The file.
+          content: { '*/*': { schema: { type: string, format: binary } } }
+        default: { $ref: '#/components/responses/Error' }
 components:
   securitySchemes:
     bearerAuth: { type: http, scheme: bearer, bearerFormat: JWT }
@@ -359,6 +555,11 @@ components:
       { name: reportId, in: path, required: true, schema: { $ref: '#/components/schemas/Id' } }
     ProjectId:
       { name: projectId, in: path, required: true, schema: { $ref: '#/components/schemas/Id' } }
+    PhotoId:
+      { name: photoId, in: path, required: true, schema: { $ref: '#/components/schemas/Id' } }
+    LinkToken: { name: token, in: path, required: true, schema: { type: string } }
+    LinkTab: { name: view, in: query, schema: { $ref: '#/components/schemas/LinkPageTab' } }
+    LinkFilter: { name: filter, in: query, schema: { $ref: '#/components/schemas/PinStatus' } }
   responses:
     Error:
       description: A 429 also has a `Retry-After` header, in seconds.
@@ -1414,3 +1615,151 @@ components:
         progress: { $ref: '#/components/schemas/Fraction' }
         fileName: { $ref: '#/components/schemas/FileName' }
         blobKey: { $ref: '#/components/schemas/BlobKey' }
+    # Share links. These types are the allowlist of what a link exposes. URLs are root-relative.
+    LinkPageTab:
+      type: string
+      enum: [photos, list, comments]
+    LinkView:
+      description: >-
+        `galleryName` is absent on a project-wide link. `comments` are those not about one pin.
+        `listDigest` identifies the list of snags for a sign-off.
+      type: object
+      required:
+        [
+          organisationName,
+          projectName,
+          allowDownload,
+          allowFixReports,
+          allowSignOff,
+          isArchived,
+          photos,
+          comments,
+          signOffs,
+          listDigest,
+        ]
+      properties:
+        organisationName: { $ref: '#/components/schemas/OrganisationName' }
+        logoUrl: { type: string, x-go-type-skip-optional-pointer: true }
+        projectName: { $ref: '#/components/schemas/ProjectName' }
+        galleryName: { type: string, x-go-type-skip-optional-pointer: true }
+        trade: { type: string, x-go-type-skip-optional-pointer: true }
+        allowDownload: { type: boolean }
+        allowFixReports: { type: boolean }
+        allowSignOff: { type: boolean }
+        isArchived: { type: boolean }
+        updatedAt: { $ref: '#/components/schemas/Timestamp' }
+        photos: { type: array, items: { $ref: '#/components/schemas/LinkPhoto' } }
+        comments: { type: array, items: { $ref: '#/components/schemas/LinkComment' } }
+        signOffs: { type: array, items: { $ref: '#/components/schemas/LinkSignOff' } }
+        listDigest: { type: string }
+    LinkImage:
+      description: >-
+        Signed URLs that expire within 15 minutes.
+      type: object
+      required: [id, thumbnailUrl, displayUrl]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        thumbnailUrl: { type: string }
+        displayUrl: { type: string }
+    LinkPhoto:
+      type: object
+      required:
+        [
+          id,
+          galleryId,
+          galleryName,
+          width,
+          height,
+          takenAt,
+          thumbnailUrl,
+          displayUrl,
+          pins,
+          strokes,
+        ]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        galleryId: { $ref: '#/components/schemas/Id' }
+        galleryName: { $ref: '#/components/schemas/GalleryName' }
+        width: { $ref: '#/components/schemas/PixelLength' }
+        height: { $ref: '#/components/schemas/PixelLength' }
+        takenAt: { $ref: '#/components/schemas/Timestamp' }
+        thumbnailUrl: { type: string }
+        displayUrl: { type: string }
+        downloadUrl: { type: string, x-go-type-skip-optional-pointer: true }
+        pins: { type: array, items: { $ref: '#/components/schemas/LinkPin' } }
+        strokes: { type: array, items: { $ref: '#/components/schemas/LinkStroke' } }
+    LinkPin:
+      description: >-
+        `dueDate` and `priority` are present only with `allowFixReports`.
+      type: object
+      required: [id, number, snagReference, x, y, status, state, comments, fixPhotos]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        number: { type: integer }
+        snagReference: { type: string }
+        x: { $ref: '#/components/schemas/Fraction' }
+        'y': { $ref: '#/components/schemas/Fraction' }
+        status: { $ref: '#/components/schemas/PinStatus' }
+        state: { $ref: '#/components/schemas/SnagState' }
+        title: { type: string, x-go-type-skip-optional-pointer: true }
+        room: { type: string, x-go-type-skip-optional-pointer: true }
+        trade: { type: string, x-go-type-skip-optional-pointer: true }
+        dueDate: { $ref: '#/components/schemas/CalendarDate' }
+        priority: { $ref: '#/components/schemas/Priority' }
+        comments: { type: array, items: { $ref: '#/components/schemas/LinkComment' } }
+        fixPhotos: { type: array, items: { $ref: '#/components/schemas/LinkImage' } }
+    LinkStroke:
+      type: object
+      required: [colour, width, points]
+      properties:
+        colour: { $ref: '#/components/schemas/StrokeColour' }
+        width: { $ref: '#/components/schemas/StrokeWidth' }
+        points: { $ref: '#/components/schemas/StrokePoints' }
+    LinkComment:
+      description: >-
+        A comment posted through this link, or a team note that the link shows.
+      type: object
+      required: [id, name, text, source, reportsFix, rejectsFix, createdAt]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        name: { $ref: '#/components/schemas/DisplayName' }
+        text: { type: string }
+        source: { $ref: '#/components/schemas/NoteSource' }
+        reportsFix: { type: boolean }
+        rejectsFix: { type: boolean }
+        createdAt: { $ref: '#/components/schemas/Timestamp' }
+    LinkSignOff:
+      description: >-
+        A sign-off made through this link.
+      type: object
+      required: [signerName, resolvedCount, outstandingCount, createdAt]
+      properties:
+        signerName: { $ref: '#/components/schemas/DisplayName' }
+        resolvedCount: { type: integer }
+        outstandingCount: { type: integer }
+        createdAt: { $ref: '#/components/schemas/Timestamp' }
+    LinkCommentCreate:
+      type: object
+      required: [name, text]
+      properties:
+        name: { $ref: '#/components/schemas/DisplayName' }
+        text: { $ref: '#/components/schemas/CommentText' }
+        pinId: { $ref: '#/components/schemas/Id' }
+    LinkFixReportCreate:
+      description: >-
+        `photo` is a JPEG, PNG or WebP of at most 26,214,400 bytes, and comes last.
+      type: object
+      required: [name]
+      properties:
+        name: { $ref: '#/components/schemas/DisplayName' }
+        text: { type: string, maxLength: 1000 }
+        photo: { type: string, format: binary }
+    LinkSignOffCreate:
+      type: object
+      required: [signerName, signature, listDigest]
+      properties:
+        signerName: { $ref: '#/components/schemas/DisplayName' }
+        signerCompany: { $ref: '#/components/schemas/CompanyName' }
+        signerEmail: { $ref: '#/components/schemas/Email' }
+        signature: { $ref: '#/components/schemas/Signature' }
+        listDigest: { type: string, maxLength: 64 }
