@@ -10,7 +10,8 @@ import { createOrganisation, updateOrganisation } from './accounts/organisations
 import { issueToken, type Session } from './accounts/sessions';
 import { requestSignIn, verifySignIn } from './accounts/signIn';
 import { deleteMe, getMe, updateMe } from './accounts/users';
-import { postLinkComment, type LinkComment } from './links/linkPosts';
+import { postFixReport, postLinkComment, type FixReport } from './links/linkPosts';
+import { getLinkView } from './links/linkView';
 import { getMedia, uploadMedia } from './media';
 import { pullChanges } from './records/pullChanges';
 import { pushOps } from './records/pushOps';
@@ -20,7 +21,7 @@ import type { ServerResponse } from './types';
 
 export interface RouteRequest {
   /** Only the parameters in the route's pattern are set. */
-  params: Record<'orgId' | 'membershipId' | 'reportId' | 'blobKey' | 'token', string>;
+  params: Record<'orgId' | 'membershipId' | 'reportId' | 'blobKey' | 'token' | 'pinId', string>;
   query: URLSearchParams;
   body: unknown;
 }
@@ -42,7 +43,10 @@ export const publicRoutes: Routes<RouteRequest> = {
   'POST /auth/request': (state, { body }) => respond(204, requestSignIn(state, body)),
   'POST /auth/verify': (state, { body }) => respond(200, verifySignIn(state, body)),
   'POST /s/:token/comments': (state, { params, body }) =>
-    respond(201, postLinkComment(state, params.token, body as LinkComment)),
+    respond(201, postLinkComment(state, params.token, body)),
+  'POST /s/:token/pins/:pinId/fix-reports': (state, { params: { token, pinId }, body }) =>
+    respond(201, postFixReport(state, token, { ...(body as FixReport), pinId })),
+  'GET /s/:token': (state, { params }) => respond(200, getLinkView(state, params.token)),
 };
 
 export const authenticatedRoutes: Routes<RouteRequest & Session> = {
