@@ -24,6 +24,9 @@ type Error struct {
 	Cause      error
 }
 
+// ErrUnauthorised answers a request with no valid session. The app signs out when it receives it.
+var ErrUnauthorised = New(http.StatusUnauthorized, api.ErrorCodeUnauthorised, "Sign in to continue.")
+
 // ErrNotMember answers a request for an organisation that the user is not an active member of.
 // An unknown organisation gets the same answer.
 var ErrNotMember = Forbidden("You are not a member of this organisation.")

@@ -25,8 +25,9 @@ const (
 
 // Cron specifications for Schedule, in UTC.
 const (
-	EveryMinute = "* * * * *"
-	EveryHour   = "17 * * * *"
+	EveryMinute      = "* * * * *"
+	EveryFiveMinutes = "*/5 * * * *"
+	EveryHour        = "17 * * * *"
 )
 
 // Queue enqueues tasks and, once started, processes them. Register tasks before Start.

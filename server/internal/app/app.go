@@ -1,0 +1,52 @@
+// Package app is the composition root that cmd/server, dev and the tests share.
+package app
+
+import (
+	"snaglens/server/internal/account"
+	"snaglens/server/internal/auth"
+	"snaglens/server/internal/changefeed"
+	"snaglens/server/internal/database"
+	"snaglens/server/internal/health"
+	"snaglens/server/internal/httpapi"
+	"snaglens/server/internal/jobs"
+	"snaglens/server/internal/organisation"
+)
+
+// wireServices constructs every subject's service and registers its background tasks.
+func (a *App) wireServices(options Options) error {
+	settings := options.Config
+	changes := changefeed.NewHub(a.DB, a.redis, options.Logger)
+	writer := database.NewWriter(a.DB, options.Now, changes)
+
+	authService := auth.NewService(auth.Dependencies{
+		DB:        a.DB,
+		Writer:    writer,
+		Mailer:    options.Mailer,
+		Now:       options.Now,
+		SecretKey: settings.SecretKey,
+		PublicURL: settings.PublicURL,
+		Limits:    options.SignInLimits,
+	})
+	a.Jobs.Schedule("auth:purge", jobs.EveryHour, authService.PurgeExpired)
+
+	organisations := organisation.NewService(organisation.Dependencies{
+		DB:       a.DB,
+		Writer:   writer,
+		Notifier: changes,
+		Queue:    a.Jobs,
+		Mailer:   options.Mailer,
+		Now:      options.Now,
+	})
+	a.Jobs.Handle(organisation.TaskSendInvitation, organisations.SendInvitationMail)
+	a.Jobs.Schedule(organisation.TaskRequeueInvitations, jobs.EveryFiveMinutes, organisations.RequeueInvitationMails)
+
+	a.Writer = writer
+	a.Services = httpapi.Services{
+		Accounts:      account.NewService(a.DB, writer, options.Now),
+		Auth:          authService,
+		Changes:       changes,
+		Health:        health.NewService(a.DB, settings.MediaDir),
+		Organisations: organisations,
+	}
+	return nil
+}

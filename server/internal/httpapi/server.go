@@ -1,0 +1,36 @@
+// Package httpapi translates HTTP requests into calls to the subject packages.
+package httpapi
+
+import (
+	"time"
+
+	"github.com/gin-gonic/gin"
+
+	"snaglens/server/api"
+	"snaglens/server/internal/account"
+	"snaglens/server/internal/auth"
+	"snaglens/server/internal/changefeed"
+	"snaglens/server/internal/health"
+	"snaglens/server/internal/organisation"
+)
+
+// Services holds one field per subject.
+type Services struct {
+	Accounts      *account.Service
+	Auth          *auth.Service
+	Changes       *changefeed.Hub
+	Health        *health.Service
+	Organisations *organisation.Service
+}
+
+// server implements api.StrictServerInterface, with one *_handlers.go file per subject.
+type server struct {
+	api.StrictServerInterface
+	Services
+	now func() time.Time
+}
+
+// registerRoutes adds every route. A route outside the contract is public and is not validated.
+func (s *server) registerRoutes(engine *gin.Engine) {
+	registerContractRoutes(engine, s)
+}

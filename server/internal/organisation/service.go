@@ -1,0 +1,62 @@
+// Package organisation manages organisations, their members and their invitations.
+package organisation
+
+import (
+	"context"
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"snaglens/server/api"
+	"snaglens/server/internal/apierror"
+	"snaglens/server/internal/database"
+	"snaglens/server/internal/mail"
+)
+
+var errOwnerOnly = apierror.Forbidden("Only an owner can do this.")
+
+// Notifier announces the changes that write no synced row that their audience can pull.
+type Notifier interface {
+	NotifyChange(orgID uuid.UUID)
+	NotifyUser(orgID, userID uuid.UUID)
+}
+
+// TaskQueue submits background tasks.
+type TaskQueue interface {
+	Enqueue(ctx context.Context, taskType, payload string)
+}
+
+// Dependencies are the inputs of NewService.
+type Dependencies struct {
+	DB       *gorm.DB
+	Writer   *database.Writer
+	Notifier Notifier
+	Queue    TaskQueue
+	Mailer   mail.Sender
+	Now      func() time.Time
+}
+
+// Service implements the organisation, member and invitation routes.
+type Service struct {
+	db       *gorm.DB
+	writer   *database.Writer
+	notifier Notifier
+	queue    TaskQueue
+	mailer   mail.Sender
+	now      func() time.Time
+}
+
+// NewService returns a Service.
+func NewService(deps Dependencies) *Service {
+	return &Service{db: deps.DB, writer: deps.Writer, notifier: deps.Notifier, queue: deps.Queue, mailer: deps.Mailer, now: deps.Now}
+}
+
+func (s *Service) writeAsOwner(ctx context.Context, orgID, userID uuid.UUID, write func(tx *database.OrgTx) error) error {
+	return s.writer.WriteAsMember(ctx, orgID, userID, func(tx *database.OrgTx, role api.Role) error {
+		if role != api.RoleOwner {
+			return errOwnerOnly
+		}
+		return write(tx)
+	})
+}
