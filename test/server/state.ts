@@ -1,3 +1,4 @@
+import type { Mail } from '../support/signInMail';
 import type { RecordStore } from './records/recordStore';
 import type { Schemas, Switches } from './types';
 
@@ -18,12 +19,6 @@ export interface SignInCredential {
   createdAtMs: number;
   failedAttemptCount: number;
   isUsed: boolean;
-}
-
-export interface Mail {
-  to: string;
-  subject: string;
-  text: string;
 }
 
 export interface ServerState {

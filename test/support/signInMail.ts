@@ -1,3 +1,9 @@
+export interface Mail {
+  to: string;
+  subject: string;
+  text: string;
+}
+
 export interface SignInMail {
   code: string;
   /** The token of the mailed link. */
@@ -5,10 +11,7 @@ export interface SignInMail {
 }
 
 /** Extracts the credentials from the first sign-in mail to `email` in `messages`. */
-export function parseSignInMail(
-  messages: { to: string; subject: string; text: string }[],
-  email: string,
-): SignInMail {
+export function parseSignInMail(messages: Mail[], email: string): SignInMail {
   for (const { to, subject, text } of messages) {
     const code = /\b\d{6}\b/.exec(subject)?.[0];
     const token = /[?&]token=([\w-]+)/.exec(text)?.[1];

@@ -1,0 +1,104 @@
+import { execFile, spawn, type ChildProcess } from 'node:child_process';
+import { once } from 'node:events';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { createServer, type AddressInfo } from 'node:net';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { promisify } from 'node:util';
+
+import { parseSignInMail, type Mail, type SignInMail } from './signInMail';
+
+const SERVER_DIRECTORY = join(__dirname, '../../server');
+const STARTUP_TIMEOUT_MS = 60_000;
+const POLL_INTERVAL_MS = 50;
+
+export interface GoServerOptions {
+  /** Overrides variables of server/dev, such as `HTTP_ADDR`, `INBOX_ADDR` or `CORS_ORIGINS`. */
+  env?: Record<string, string>;
+  /** By default the sign-in and request limits are raised. */
+  hasProductionLimits?: boolean;
+}
+
+export interface GoServer {
+  apiUrl: string;
+  inboxUrl: string;
+  inbox: {
+    /** Returns the messages to `email`, newest first. */
+    listMail: (email: string) => Promise<Mail[]>;
+    getSignInMail: (email: string) => Promise<SignInMail>;
+  };
+  /** Stops the process and removes its database and media directory. */
+  stop: () => Promise<void>;
+}
+
+/** Holds both listeners open at once, so the two ports differ. */
+async function findFreeAddresses() {
+  const listeners = [0, 1].map(() => createServer().listen(0, '127.0.0.1'));
+  await Promise.all(listeners.map((listener) => once(listener, 'listening')));
+  const [api, inbox] = listeners.map((listener) => (listener.address() as AddressInfo).port);
+  await Promise.all(listeners.map((listener) => once(listener.close(), 'close')));
+  return { HTTP_ADDR: `127.0.0.1:${api}`, INBOX_ADDR: `127.0.0.1:${inbox}` };
+}
+
+async function waitUntilReady(apiUrl: string, child: ChildProcess): Promise<void> {
+  const deadlineMs = Date.now() + STARTUP_TIMEOUT_MS;
+  while (Date.now() < deadlineMs) {
+    if (child.exitCode !== null) throw new Error(`server/dev exited with code ${child.exitCode}`);
+    const response = await fetch(`${apiUrl}/readyz`).catch(() => undefined);
+    if (response?.ok) return;
+    await sleep(POLL_INTERVAL_MS);
+  }
+  throw new Error(`${apiUrl}/readyz did not answer 200 within ${STARTUP_TIMEOUT_MS} ms`);
+}
+
+function createInboxReader(inboxUrl: string): GoServer['inbox'] {
+  async function listMail(email: string): Promise<Mail[]> {
+    const response = await fetch(`${inboxUrl}/messages?to=${encodeURIComponent(email)}`);
+    return response.json();
+  }
+  return {
+    listMail,
+    getSignInMail: async (email) => parseSignInMail(await listMail(email), email),
+  };
+}
+
+/** Builds and starts server/dev with a temporary database on the server at `TEST_DATABASE_URL`. */
+export async function startGoServer(options: GoServerOptions = {}): Promise<GoServer> {
+  const workingDirectory = await mkdtemp(join(tmpdir(), 'snaglens-server-'));
+  const binaryPath = join(workingDirectory, 'server');
+  await promisify(execFile)('go', ['-C', SERVER_DIRECTORY, 'build', '-o', binaryPath, './dev']);
+
+  const settings = { ...(await findFreeAddresses()), ...options.env };
+  const apiUrl = `http://${settings.HTTP_ADDR}`;
+  const inboxUrl = `http://${settings.INBOX_ADDR}`;
+  const flags = ['-temporary-database', `-production-limits=${!!options.hasProductionLimits}`];
+  const child = spawn(binaryPath, flags, {
+    stdio: ['ignore', 'ignore', 'inherit'],
+    env: {
+      ...process.env,
+      // An empty value selects the default of server/dev, so a test never sends real mail.
+      DATABASE_URL: process.env.TEST_DATABASE_URL ?? '',
+      REDIS_URL: '',
+      SMTP_URL: '',
+      PUBLIC_URL: apiUrl,
+      MEDIA_DIR: join(workingDirectory, 'media'),
+      ...settings,
+    },
+  });
+  const exit = once(child, 'exit');
+
+  async function stop(): Promise<void> {
+    child.kill('SIGTERM');
+    await exit;
+    await rm(workingDirectory, { recursive: true, force: true });
+  }
+
+  try {
+    await waitUntilReady(apiUrl, child);
+  } catch (error) {
+    await stop();
+    throw error;
+  }
+  return { apiUrl, inboxUrl, inbox: createInboxReader(inboxUrl), stop };
+}
