@@ -17,7 +17,8 @@ import (
 )
 
 const (
-	maxPublicBodyBytes = 16 << 10
+	// maxPublicBodyBytes leaves room for the signature of a sign-off through a link.
+	maxPublicBodyBytes = 512 << 10
 	maxJSONBodyBytes   = 4 << 20
 	// maxUploadBodyBytes is the 25 MB file limit plus room for the other multipart fields.
 	maxUploadBodyBytes = 26 << 20

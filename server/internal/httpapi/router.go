@@ -1,12 +1,14 @@
 package httpapi
 
 import (
+	"compress/gzip"
 	"fmt"
 	"log/slog"
 	"net/http"
 	"time"
 
 	"github.com/gin-gonic/gin"
+	"github.com/klauspost/compress/gzhttp"
 
 	"snaglens/server/api"
 	"snaglens/server/internal/apierror"
@@ -49,7 +51,21 @@ func NewHandler(services Services, options Options) (http.Handler, error) {
 	)
 	engine.NoRoute(func(c *gin.Context) { apierror.Abort(c, apierror.NotFound("There is no such route.")) })
 	(&server{Services: services, now: options.Now}).registerRoutes(engine)
-	return engine, nil
+	return compressText(engine)
+}
+
+// compressText gzips by the response's Content-Type, at the fastest level. Images, PDFs and archives
+// are compressed already.
+func compressText(handler http.Handler) (http.Handler, error) {
+	wrap, err := gzhttp.NewWrapper(
+		gzhttp.CompressionLevel(gzip.BestSpeed),
+		gzhttp.EnableZstd(false),
+		gzhttp.ContentTypes([]string{"application/json", "text/html", "text/css", "text/javascript", "image/svg+xml"}),
+	)
+	if err != nil {
+		return nil, fmt.Errorf("configure compression: %w", err)
+	}
+	return wrap(handler), nil
 }
 
 func registerContractRoutes(engine *gin.Engine, handlers api.StrictServerInterface) {

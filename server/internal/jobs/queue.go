@@ -53,7 +53,7 @@ func NewQueue(redisClient *redis.Client, pollInterval time.Duration, logger *slo
 				logger.ErrorContext(ctx, "task failed", "taskType", task.Type(), "error", err)
 			}),
 		}),
-		scheduler: asynq.NewSchedulerFromRedisClient(redisClient, &asynq.SchedulerOpts{Logger: asynqLogger{logger}}),
+		scheduler: asynq.NewScheduler(redisConnector{*redisClient.Options()}, &asynq.SchedulerOpts{Logger: asynqLogger{logger}}),
 		mux:       asynq.NewServeMux(),
 		cronSpecs: map[string]string{},
 		logger:    logger,
@@ -108,3 +108,9 @@ func (q *Queue) Stop() {
 	q.scheduler.Shutdown()
 	q.server.Shutdown()
 }
+
+// redisConnector gives the scheduler a client of its own. asynq.Scheduler closes its client at
+// shutdown, and logs an error if that client is shared.
+type redisConnector struct{ options redis.Options }
+
+func (c redisConnector) MakeRedisClient() any { return redis.NewClient(&c.options) }
