@@ -9,6 +9,7 @@ import (
 	"snaglens/server/internal/health"
 	"snaglens/server/internal/httpapi"
 	"snaglens/server/internal/jobs"
+	"snaglens/server/internal/media"
 	"snaglens/server/internal/organisation"
 )
 
@@ -40,12 +41,21 @@ func (a *App) wireServices(options Options) error {
 	a.Jobs.Handle(organisation.TaskSendInvitation, organisations.SendInvitationMail)
 	a.Jobs.Schedule(organisation.TaskRequeueInvitations, jobs.EveryFiveMinutes, organisations.RequeueInvitationMails)
 
+	storage, err := media.OpenStorage(settings.MediaDir)
+	if err != nil {
+		return err
+	}
+	mediaService := media.NewService(a.DB, storage, a.Jobs, options.Now)
+	a.Jobs.Handle(media.TaskBuildRenditions, mediaService.BuildRenditions)
+	a.Jobs.Schedule(media.TaskPurgeIncompleteFiles, jobs.EveryHour, mediaService.PurgeIncompleteFiles)
+
 	a.Writer = writer
 	a.Services = httpapi.Services{
 		Accounts:      account.NewService(a.DB, writer, options.Now),
 		Auth:          authService,
 		Changes:       changes,
 		Health:        health.NewService(a.DB, settings.MediaDir),
+		Media:         mediaService,
 		Organisations: organisations,
 	}
 	return nil

@@ -11,6 +11,7 @@ import (
 	"snaglens/server/internal/auth"
 	"snaglens/server/internal/changefeed"
 	"snaglens/server/internal/health"
+	"snaglens/server/internal/media"
 	"snaglens/server/internal/organisation"
 )
 
@@ -20,6 +21,7 @@ type Services struct {
 	Auth          *auth.Service
 	Changes       *changefeed.Hub
 	Health        *health.Service
+	Media         *media.Service
 	Organisations *organisation.Service
 }
 

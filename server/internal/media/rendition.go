@@ -99,7 +99,8 @@ func (s *Service) SaveReencodedImage(ctx context.Context, orgID uuid.UUID, conte
 	return s.Save(ctx, orgID, bytes.NewReader(data))
 }
 
-func (s *Service) buildRenditions(ctx context.Context, key string) error {
+// BuildRenditions writes each missing rendition of the blob with key.
+func (s *Service) BuildRenditions(ctx context.Context, key string) error {
 	blob, err := s.findBlob(ctx, "key = ?", key)
 	if err != nil {
 		return err

@@ -49,18 +49,15 @@ type Service struct {
 	renditionBuilds singleflight.Group
 }
 
-// NewService returns a Service and registers its tasks on queue.
+// NewService returns a Service that enqueues TaskBuildRenditions on queue.
 func NewService(db *gorm.DB, storage *Storage, queue *jobs.Queue, now func() time.Time) *Service {
-	service := &Service{
+	return &Service{
 		db:            db,
 		storage:       storage,
 		queue:         queue,
 		now:           now,
 		decodedPixels: semaphore.NewWeighted(model.MaxImagePixelCount),
 	}
-	queue.Handle(TaskBuildRenditions, service.buildRenditions)
-	queue.Schedule(TaskPurgeIncompleteFiles, jobs.EveryHour, service.purgeIncompleteFiles)
-	return service
 }
 
 // Save stores content as a new blob. It applies no size limit; Upload does.

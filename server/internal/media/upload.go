@@ -109,7 +109,8 @@ func (s *Service) findUploadedBlob(ctx context.Context, orgID uuid.UUID, uploadI
 	return s.findBlob(ctx, "upload_id = ? AND org_id = ?", uploadID, orgID)
 }
 
-func (s *Service) purgeIncompleteFiles(context.Context) error {
+// PurgeIncompleteFiles deletes abandoned parts and the temporary files that a crash left.
+func (s *Service) PurgeIncompleteFiles(context.Context) error {
 	return s.storage.removeIncompleteFiles(s.now().Add(-incompleteFileRetention))
 }
 
