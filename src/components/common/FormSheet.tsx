@@ -11,6 +11,8 @@ interface FormSheetProps<Values extends FieldValues> {
   title: string;
   subtitle?: string;
   submitLabel: string;
+  /** Adds a button that closes an optional form without submitting it. */
+  skipLabel?: string;
   isDestructive?: boolean;
   /** Applied each time the sheet opens. */
   defaultValues: Values & DefaultValues<Values>;
@@ -23,6 +25,7 @@ interface FormSheetProps<Values extends FieldValues> {
 
 export function FormSheet<Values extends FieldValues>({
   submitLabel,
+  skipLabel,
   isDestructive,
   defaultValues,
   onSubmit,
@@ -54,12 +57,18 @@ export function FormSheet<Values extends FieldValues>({
       hasUnsavedText={form.formState.isDirty}
       errorMessage={submission.errorMessage}
       footer={
-        <Button
-          label={submitLabel}
-          variant={isDestructive ? 'danger' : 'primary'}
-          isLoading={submission.isRunning}
-          onPress={submit}
-        />
+        <>
+          {' '}
+          <Button
+            label={submitLabel}
+            variant={isDestructive ? 'danger' : 'primary'}
+            isLoading={submission.isRunning}
+            onPress={submit}
+          />
+          {skipLabel !== undefined && (
+            <Button label={skipLabel} variant="plain" size="medium" onPress={onClose} />
+          )}
+        </>
       }
     >
       {children(form, submit)}

@@ -10,6 +10,7 @@ interface TextPromptSheetProps extends Pick<
   title: string;
   subtitle?: string;
   submitLabel: string;
+  skipLabel?: string;
   isDestructive?: boolean;
   initialText?: string;
   maxLength: number;
@@ -25,6 +26,7 @@ export function TextPromptSheet({
   title,
   subtitle,
   submitLabel,
+  skipLabel,
   isDestructive,
   initialText = '',
   onSubmit,
@@ -33,7 +35,7 @@ export function TextPromptSheet({
 }: TextPromptSheetProps) {
   return (
     <FormSheet
-      {...{ isVisible, title, subtitle, submitLabel, isDestructive, onClose }}
+      {...{ isVisible, title, subtitle, submitLabel, skipLabel, isDestructive, onClose }}
       defaultValues={{ text: initialText }}
       onSubmit={({ text }) => onSubmit(text)}
     >

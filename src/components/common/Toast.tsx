@@ -1,6 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
+import { useLayoutEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import ToastManager, { Toast } from 'toastify-react-native';
@@ -65,6 +66,8 @@ const TOAST_RENDERERS = {
 
 export function ToastHost() {
   const insets = useSafeAreaInsets();
+  // ToastManager does not cancel its timer on unmount. Its ref is still set in a layout cleanup.
+  useLayoutEffect(() => Toast.hide, []);
   // Below the header row, so Back stays reachable. The default Modal would block every touch.
   return (
     <ToastManager

@@ -1,0 +1,4 @@
+/** The number on the Activity tab's badge. */
+export function useUnreadActivityCount(): number {
+  return 0;
+}
