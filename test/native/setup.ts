@@ -29,6 +29,7 @@ jest.mock('react-native/Libraries/Utilities/warnOnce', () => {
   const warnOnce = jest.requireActual('react-native/Libraries/Utilities/warnOnce').default;
   return {
     __esModule: true,
-    default: (key: string, message: string) => key === 'interaction-manager-deprecated' || warnOnce(key, message),
+    default: (key: string, message: string) =>
+      key === 'interaction-manager-deprecated' || warnOnce(key, message),
   };
 });
