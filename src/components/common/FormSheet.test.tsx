@@ -1,0 +1,128 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { useState } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { UserFacingError } from '@/utils/describeError';
+
+import { fillIn, press } from '../../../test/native/interactions';
+import { Button } from './Button';
+import { OverlayHost } from './OverlayHost';
+import { TextPromptSheet } from './TextPromptSheet';
+
+function RenameScreen({ onSubmit }: { onSubmit: (text: string) => unknown }) {
+  const [isVisible, setIsVisible] = useState(false);
+  return (
+    <>
+      <Button label="Rename" onPress={() => setIsVisible(true)} />
+      <TextPromptSheet
+        isVisible={isVisible}
+        title="Rename gallery"
+        label="Name"
+        submitLabel="Save"
+        initialText="Flat 1"
+        requiredMessage="Enter a name."
+        maxLength={8}
+        onSubmit={onSubmit}
+        onClose={() => setIsVisible(false)}
+      />
+    </>
+  );
+}
+
+async function openForm(save: () => unknown = () => undefined) {
+  const submittedTexts: string[] = [];
+  render(
+    <GestureHandlerRootView>
+      <NavigationContainer>
+        <OverlayHost>
+          <RenameScreen onSubmit={(text) => submittedTexts.push(text) && save()} />
+        </OverlayHost>
+      </NavigationContainer>
+    </GestureHandlerRootView>,
+  );
+  await press('Rename');
+  return submittedTexts;
+}
+
+describe('a form sheet', () => {
+  it('submits trimmed text and closes', async () => {
+    const submittedTexts = await openForm();
+
+    await fillIn('Name', '  Flat 2 ');
+    await press('Save');
+
+    expect(submittedTexts).toEqual(['Flat 2']);
+    expect(screen.queryByText('Rename gallery')).toBeNull();
+  });
+
+  it('keeps a trailing space in the field while the user types', async () => {
+    await openForm();
+
+    await fillIn('Name', 'Flat ');
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Flat ', { normalizer: String });
+  });
+
+  it.each([
+    ['   ', 'Enter a name.'],
+    ['Flat 1000', 'Too long by 1 character.'],
+  ])('refuses %p with a message beside the field', async (text, expectedMessage) => {
+    const submittedTexts = await openForm();
+
+    await fillIn('Name', text);
+    await press('Save');
+
+    expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+    expect(submittedTexts).toEqual([]);
+  });
+
+  it('submits once for two quick taps', async () => {
+    const submittedTexts = await openForm();
+    const saveButton = screen.getByRole('button', { name: 'Save' });
+
+    await act(async () => {
+      fireEvent.press(saveButton);
+      fireEvent.press(saveButton);
+    });
+
+    expect(submittedTexts).toEqual(['Flat 1']);
+  });
+
+  it('shows a failed save and keeps the text', async () => {
+    await openForm(() => Promise.reject(new UserFacingError('No space left.')));
+
+    await fillIn('Name', 'Flat 2');
+    await press('Save');
+
+    expect(screen.getByRole('alert')).toHaveTextContent('No space left.');
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Flat 2');
+  });
+
+  it('keeps typed text when the user declines to discard it', async () => {
+    await openForm();
+    await fillIn('Name', 'Flat 2');
+
+    await press('Close');
+    await press('Keep editing');
+
+    expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Flat 2');
+  });
+
+  it('reopens with its initial text after a discard', async () => {
+    await openForm();
+    await fillIn('Name', 'Flat 2');
+
+    await press('Close');
+    await press('Discard');
+    await press('Rename');
+
+    expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Flat 1');
+  });
+
+  it('hides the screen behind it from screen readers', async () => {
+    await openForm();
+
+    expect(screen.queryByRole('button', { name: 'Rename' })).toBeNull();
+  });
+});
