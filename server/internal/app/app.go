@@ -2,6 +2,10 @@
 package app
 
 import (
+	"context"
+
+	"github.com/google/uuid"
+
 	"snaglens/server/internal/account"
 	"snaglens/server/internal/auth"
 	"snaglens/server/internal/changefeed"
@@ -11,6 +15,8 @@ import (
 	"snaglens/server/internal/jobs"
 	"snaglens/server/internal/media"
 	"snaglens/server/internal/organisation"
+	"snaglens/server/internal/purge"
+	"snaglens/server/internal/recordsync"
 )
 
 // wireServices constructs every subject's service and registers its background tasks.
@@ -49,6 +55,19 @@ func (a *App) wireServices(options Options) error {
 	a.Jobs.Handle(media.TaskBuildRenditions, mediaService.BuildRenditions)
 	a.Jobs.Schedule(media.TaskPurgeIncompleteFiles, jobs.EveryHour, mediaService.PurgeIncompleteFiles)
 
+	syncService, err := recordsync.NewService(recordsync.Dependencies{
+		DB:                 a.DB,
+		Writer:             writer,
+		Now:                options.Now,
+		Logger:             options.Logger,
+		PublicURL:          settings.PublicURL,
+		RequestCertificate: func(context.Context, uuid.UUID, uuid.UUID) {},
+	})
+	if err != nil {
+		return err
+	}
+	a.Jobs.Schedule(purge.TaskPurgeRecords, jobs.EveryHour, purge.NewService(a.DB, mediaService, options.Now).PurgeExpired)
+
 	a.Writer = writer
 	a.Services = httpapi.Services{
 		Accounts:      account.NewService(a.DB, writer, options.Now),
@@ -57,6 +76,7 @@ func (a *App) wireServices(options Options) error {
 		Health:        health.NewService(a.DB, settings.MediaDir),
 		Media:         mediaService,
 		Organisations: organisations,
+		Sync:          syncService,
 	}
 	return nil
 }

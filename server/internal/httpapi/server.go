@@ -13,6 +13,7 @@ import (
 	"snaglens/server/internal/health"
 	"snaglens/server/internal/media"
 	"snaglens/server/internal/organisation"
+	"snaglens/server/internal/recordsync"
 )
 
 // Services holds one field per subject.
@@ -23,6 +24,7 @@ type Services struct {
 	Health        *health.Service
 	Media         *media.Service
 	Organisations *organisation.Service
+	Sync          *recordsync.Service
 }
 
 // server implements api.StrictServerInterface, with one *_handlers.go file per subject.
