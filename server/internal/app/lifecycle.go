@@ -80,7 +80,7 @@ func (a *App) initialise(ctx context.Context, options Options) (err error) {
 	if err := database.Migrate(ctx, a.DB); err != nil {
 		return err
 	}
-	a.Jobs = jobs.NewQueue(a.redis, options.JobPollInterval, options.Logger)
+	a.Jobs = jobs.NewQueue(a.redis, options.Jobs, options.Logger)
 	if err := a.wireServices(options); err != nil {
 		return err
 	}

@@ -18,6 +18,7 @@ import (
 	"snaglens/server/internal/app"
 	"snaglens/server/internal/config"
 	"snaglens/server/internal/database/databasetest"
+	"snaglens/server/internal/jobs"
 )
 
 const (
@@ -64,7 +65,7 @@ func NewServer(t testing.TB, configure ...func(*app.Options)) *Server {
 	require.NoError(t, err)
 	options.Mailer = server.Mail
 	options.Now = server.Clock.Now
-	options.JobPollInterval = 50 * time.Millisecond
+	options.Jobs = jobs.Options{PollInterval: 50 * time.Millisecond}
 	for _, change := range configure {
 		change(&options)
 	}
@@ -86,7 +87,7 @@ func (s *Server) Stop() {
 	s.stop()
 }
 
-// RunTask runs a periodic task now and requires it to succeed.
+// RunTask runs a periodic task and requires it to succeed. No periodic task runs by itself.
 func (s *Server) RunTask(taskType string) {
 	s.t.Helper()
 	require.NoError(s.t, s.Jobs.RunTask(s.t.Context(), taskType, ""))

@@ -30,8 +30,17 @@ const (
 	EveryHour        = "17 * * * *"
 )
 
+// Options are the settings of a Queue.
+type Options struct {
+	// PollInterval is how often an idle worker checks for tasks.
+	PollInterval time.Duration
+	// IsSchedulingEnabled makes periodic tasks run by the wall clock. Otherwise only RunTask runs them.
+	IsSchedulingEnabled bool
+}
+
 // Queue enqueues tasks and, once started, processes them. Register tasks before Start.
 type Queue struct {
+	options   Options
 	client    *asynq.Client
 	server    *asynq.Server
 	scheduler *asynq.Scheduler
@@ -40,13 +49,14 @@ type Queue struct {
 	logger    *slog.Logger
 }
 
-// NewQueue returns a Queue whose idle worker checks for tasks every pollInterval.
-func NewQueue(redisClient *redis.Client, pollInterval time.Duration, logger *slog.Logger) *Queue {
+// NewQueue returns a Queue that enqueues at once and processes after Start.
+func NewQueue(redisClient *redis.Client, options Options, logger *slog.Logger) *Queue {
 	return &Queue{
-		client: asynq.NewClientFromRedisClient(redisClient),
+		options: options,
+		client:  asynq.NewClientFromRedisClient(redisClient),
 		server: asynq.NewServerFromRedisClient(redisClient, asynq.Config{
 			Concurrency:       workerCount,
-			TaskCheckInterval: pollInterval,
+			TaskCheckInterval: options.PollInterval,
 			ShutdownTimeout:   shutdownTimeout,
 			Logger:            asynqLogger{logger},
 			ErrorHandler: asynq.ErrorHandlerFunc(func(ctx context.Context, task *asynq.Task, err error) {
@@ -69,7 +79,9 @@ func (q *Queue) Handle(taskType string, handle func(ctx context.Context, payload
 
 // Schedule registers a periodic task. With several processes it may run more than once a period.
 func (q *Queue) Schedule(taskType, cronSpec string, run func(ctx context.Context) error) {
-	q.cronSpecs[taskType] = cronSpec
+	if q.options.IsSchedulingEnabled {
+		q.cronSpecs[taskType] = cronSpec
+	}
 	q.Handle(taskType, func(ctx context.Context, _ string) error { return run(ctx) })
 }
 

@@ -1,11 +1,15 @@
 package organisation
 
 import (
+	"errors"
+
 	"github.com/oapi-codegen/nullable"
+	"gorm.io/gorm"
 
 	"snaglens/server/api"
 	"snaglens/server/internal/apierror"
 	"snaglens/server/internal/database"
+	"snaglens/server/internal/model"
 )
 
 // resolveLogo returns the key to store, or nil when blobKey is null.
@@ -13,13 +17,13 @@ func resolveLogo(tx *database.OrgTx, blobKey nullable.Nullable[api.BlobKey]) (*s
 	if blobKey.IsNull() {
 		return nil, nil
 	}
-	key := blobKey.MustGet()
-	var blobCount int64
-	if err := tx.Table("blobs").Where("key = ? AND org_id = ?", key, tx.OrgID).Count(&blobCount).Error; err != nil {
+	var blob model.Blob
+	err := tx.Take(&blob, "key = ? AND org_id = ?", blobKey.MustGet(), tx.OrgID).Error
+	if errors.Is(err, gorm.ErrRecordNotFound) {
+		return nil, apierror.InvalidRequest("logoBlobKey must name a file uploaded to this organisation.")
+	}
+	if err != nil {
 		return nil, err
 	}
-	if blobCount == 0 {
-		return nil, apierror.InvalidRequest("logoBlobKey must be an image uploaded to this organisation.")
-	}
-	return &key, nil
+	return &blob.Key, blob.ValidateImage()
 }
