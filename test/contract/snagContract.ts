@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { buildCreateOp, buildDeleteOp, buildUpdateOp } from '../builders/ops';
 import type { ContractContext } from './contractUser';
 
@@ -70,6 +72,42 @@ export function describeSnags(context: ContractContext): void {
       { type: 'resolved' },
       { type: 'reopened' },
     ]);
+  });
+
+  it('writes no event when a trade is cleared', async () => {
+    const owner = await context.owner.createOrganisation();
+    const { pin } = await owner.createPinWithAncestors();
+    const task = await owner.applyOp<'pinTask'>(buildUpdateOp('pinTask', pin, { trade: 'Tiler' }));
+
+    await owner.applyOp(buildUpdateOp('pinTask', task, { trade: null }));
+
+    expect(await owner.pullRecords('pinEvents')).toMatchObject([
+      { type: 'created' },
+      { type: 'assigned' },
+    ]);
+  });
+
+  it('rejects an assignee who is not a member', async () => {
+    const { pin } = await context.owner.createPinWithAncestors();
+
+    const op = buildUpdateOp('pinTask', pin, { assigneeUserId: context.outsider.userId });
+
+    expect(await context.owner.pushOp(op)).toMatchObject({ status: 'invalid' });
+  });
+
+  it('rejects the delete of a note', async () => {
+    const { pin } = await context.owner.createPinWithAncestors();
+    const note = await context.owner.createRecord('pinNote', { pinId: pin.id });
+
+    const result = await context.owner.pushOp(buildDeleteOp('pinNote', note.id));
+
+    expect(result.status).toBe('invalid');
+  });
+
+  it('applies the delete of a pin that never reached the server', async () => {
+    const result = await context.owner.pushOp(buildDeleteOp('pin', randomUUID()));
+
+    expect(result.status).toBe('applied');
   });
 
   it('rejects the eleventh attachment of a pin', async () => {

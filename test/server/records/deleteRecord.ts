@@ -9,6 +9,8 @@ import {
 } from './policy';
 import type { Row } from './recordStore';
 
+const DELETABLE_ENTITIES = ['project', 'gallery', 'photo', 'pin', 'attachment', 'stroke'];
+
 function listCreatorIds(rows: Row[]): (string | undefined)[] {
   return rows.flatMap((row) =>
     isRowOf(row, 'photos') || isRowOf(row, 'pins') ? [row.record.createdBy] : [],
@@ -25,16 +27,17 @@ function authoriseDelete(context: OpContext, row: Row, descendants: Row[]): void
     requirePermission(row.record.authorUserId === context.userId);
   } else if (isRowOf(row, 'attachments')) {
     requireOwnerOrCreator(context, [row.record.createdBy]);
-  } else if (['galleries', 'photos', 'pins'].includes(row.collection)) {
-    requireOwnerOrCreator(context, listCreatorIds([row, ...descendants]));
   } else {
-    throw new OpError('invalid', `A ${context.op.entity} cannot be deleted`);
+    requireOwnerOrCreator(context, listCreatorIds([row, ...descendants]));
   }
   requireActiveProject(context, row);
 }
 
 /** A delete of an unknown or already deleted record changes nothing. */
 export function deleteRecord(context: OpContext, row: Row | undefined): void {
+  if (!DELETABLE_ENTITIES.includes(context.op.entity)) {
+    throw new OpError('invalid', `A ${context.op.entity} cannot be deleted`);
+  }
   if (!row || row.isDeleted) return;
   const { records } = context;
   const descendants = listDescendants(records, row);

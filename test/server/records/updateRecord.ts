@@ -1,6 +1,6 @@
 import { OpError } from '../errors';
 import type { Schemas } from '../types';
-import { getProject } from './ancestry';
+import { getProject, isRowOf } from './ancestry';
 import {
   appendPinEvent,
   capTimestamp,
@@ -42,9 +42,11 @@ function updateProject(context: OpContext): void {
   const row = requireLiveRow(context, 'projects', context.op.entityId);
   requireEditor(context);
   if (changes.archived !== undefined) requirePermission(context.role === 'owner');
-  if (changes.archived !== false) requireActiveProject(context, row);
+  const changesContent = 'name' in changes || 'siteRef' in changes;
+  if (changes.archived === undefined || (changes.archived && changesContent))
+    requireActiveProject(context, row);
   const project = mergeChanges(context, row.record, changes);
-  const archivedAt = project.archived ? project.updatedAt : undefined;
+  const archivedAt = project.archived ? (project.archivedAt ?? project.updatedAt) : undefined;
   context.records.save('projects', { ...project, archivedAt });
 }
 
@@ -90,12 +92,19 @@ function updatePin(context: OpContext): void {
   appendPinEvent(context, { pinId: pin.id, type, createdAt: pin.updatedAt });
 }
 
+function isCurrentOrFormerMember({ records }: OpContext, userId: string): boolean {
+  return records.listRows().some((row) => isRowOf(row, 'members') && row.record.userId === userId);
+}
+
 function updatePinTask(context: OpContext): void {
   const changes = parsePayload(context, 'PinTaskUpdate');
   const { record } = requireWritableRow(context, 'pinTasks');
+  if (changes.assigneeUserId && !isCurrentOrFormerMember(context, changes.assigneeUserId)) {
+    throw new OpError('invalid', 'assigneeUserId must name a member of this organisation');
+  }
   const task = context.records.save('pinTasks', mergeChanges(context, record, changes));
-  const hasNewAssignee = task.assigneeUserId !== record.assigneeUserId;
-  const hasNewTrade = task.trade !== record.trade;
+  const hasNewAssignee = task.assigneeUserId && task.assigneeUserId !== record.assigneeUserId;
+  const hasNewTrade = task.trade && task.trade.toLowerCase() !== record.trade?.toLowerCase();
   if (!hasNewAssignee && !hasNewTrade) return;
   appendPinEvent(context, {
     pinId: task.id,
