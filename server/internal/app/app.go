@@ -7,6 +7,7 @@ import (
 	"github.com/google/uuid"
 
 	"snaglens/server/internal/account"
+	"snaglens/server/internal/activitymail"
 	"snaglens/server/internal/auth"
 	"snaglens/server/internal/changefeed"
 	"snaglens/server/internal/database"
@@ -67,6 +68,9 @@ func (a *App) wireServices(options Options) error {
 		return err
 	}
 	a.Jobs.Schedule(purge.TaskPurgeRecords, jobs.EveryHour, purge.NewService(a.DB, mediaService, options.Now).PurgeExpired)
+
+	activityMails := activitymail.NewService(a.DB, options.Mailer, options.Now)
+	a.Jobs.Schedule(activitymail.TaskSendMails, jobs.EveryMinute, activityMails.SendDueMails)
 
 	a.Writer = writer
 	a.Services = httpapi.Services{
