@@ -784,7 +784,8 @@ components:
       x-go-type: bool
     Tombstone:
       description: >-
-        A deleted record. Its descendants are deleted too and get no tombstone of their own.
+        A deleted record. Its descendants are deleted too, but keep their `serverChangedAt`, so a
+        device past that cursor receives no tombstone for them.
       type: object
       required: [id, deleted, serverChangedAt]
       properties:

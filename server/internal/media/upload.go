@@ -11,10 +11,10 @@ import (
 
 	"github.com/google/uuid"
 
-	"snaglens/server/api"
 	"snaglens/server/internal/apierror"
 	"snaglens/server/internal/database"
 	"snaglens/server/internal/model"
+	"snaglens/server/internal/policy"
 )
 
 // MaxUploadBytes is the largest file that Upload accepts.
@@ -52,8 +52,8 @@ func (s *Service) Upload(ctx context.Context, upload Upload) (UploadResult, erro
 	if err != nil {
 		return UploadResult{}, err
 	}
-	if role == api.RoleViewer {
-		return UploadResult{}, apierror.Forbidden("Viewers cannot add files.")
+	if err := policy.Authorise(policy.Request{Role: role, Action: policy.EditContent}); err != nil {
+		return UploadResult{}, err
 	}
 	if upload.Part != nil {
 		return s.uploadPart(ctx, upload)
