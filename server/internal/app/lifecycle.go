@@ -2,7 +2,6 @@ package app
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"net"
 	"net/http"
@@ -39,6 +38,7 @@ type App struct {
 
 // Run builds an App, serves HTTP_ADDR until ctx is cancelled, and shuts down.
 func Run(ctx context.Context, options Options) error {
+	redis.SetLogger(redisLogger{options.Logger})
 	application, err := New(ctx, options)
 	if err != nil {
 		return err
@@ -54,18 +54,15 @@ func Run(ctx context.Context, options Options) error {
 
 // New connects to PostgreSQL, migrates it and wires the services. Redis need not be reachable.
 func New(ctx context.Context, options Options) (*App, error) {
-	redisOptions, err := redis.ParseURL(options.Config.RedisURL)
+	redisClient, err := newRedisClient(options.Config.RedisURL)
 	if err != nil {
-		// The parse error can quote the URL, password included, so it is not wrapped.
-		return nil, errors.New("REDIS_URL must have the form redis://user:password@host:port/0")
+		return nil, err
 	}
-	// Otherwise go-redis ignores context deadlines, and an unresponsive Redis stalls requests.
-	redisOptions.ContextTimeoutEnabled = true
 	db, err := database.Open(options.Config.DatabaseURL)
 	if err != nil {
 		return nil, err
 	}
-	application := &App{DB: db, redis: redis.NewClient(redisOptions)}
+	application := &App{DB: db, redis: redisClient}
 	if err := application.initialise(ctx, options); err != nil {
 		application.Close()
 		return nil, err

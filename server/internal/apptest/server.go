@@ -34,7 +34,9 @@ type Server struct {
 	Clock  *Clock
 	Mail   *Mailbox
 	Redis  *miniredis.Miniredis
-	Log    *LogBuffer
+	// RedisProxy carries the server's connections to Redis.
+	RedisProxy *Proxy
+	Log        *LogBuffer
 
 	t          testing.TB
 	options    app.Options
@@ -48,6 +50,7 @@ func NewServer(t testing.TB, configure ...func(*app.Options)) *Server {
 	t.Helper()
 	listener := listenOnLoopback(t)
 	server := &Server{Clock: newClock(), Mail: &Mailbox{t: t}, Redis: miniredis.RunT(t), Log: &LogBuffer{}, t: t}
+	server.RedisProxy = NewProxy(t, server.Redis.Addr())
 	t.Cleanup(func() {
 		if t.Failed() {
 			_, _ = io.WriteString(t.Output(), server.Log.String())
@@ -55,7 +58,7 @@ func NewServer(t testing.TB, configure ...func(*app.Options)) *Server {
 	})
 	options, err := app.NewOptions(config.Config{
 		DatabaseURL: databasetest.CreateURL(t),
-		RedisURL:    "redis://" + server.Redis.Addr(),
+		RedisURL:    "redis://" + server.RedisProxy.Address,
 		SMTPURL:     "smtp://localhost",
 		MailFrom:    "Snaglens <no-reply@example.com>",
 		SecretKey:   "a-secret-key-that-only-the-tests-use",

@@ -204,7 +204,7 @@ func TestMailFailureIsReported(t *testing.T) {
 func TestSignInWorksWithoutRedis(t *testing.T) {
 	server := apptest.NewServer(t)
 
-	server.Redis.Close()
+	server.RedisProxy.Disconnect()
 
 	assert.Equal(t, email, server.SignIn(email).GetMe().User.Email)
 }

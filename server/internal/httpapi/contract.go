@@ -10,6 +10,7 @@ import (
 	"github.com/getkin/kin-openapi/openapi3filter"
 	"github.com/getkin/kin-openapi/routers"
 	"github.com/gin-gonic/gin"
+	"github.com/google/uuid"
 
 	"snaglens/server/api"
 	"snaglens/server/internal/apierror"
@@ -23,6 +24,14 @@ const (
 	// maxUploadBodyBytes is the 25 MB file limit plus room for the other multipart fields.
 	maxUploadBodyBytes = 26 << 20
 )
+
+var validationOptions = &openapi3filter.Options{
+	KeepValidatedValue: true,
+	// The format is opt-in. Without it a malformed id fails in decoding, which names no field.
+	SchemaValidationOptions: []openapi3.SchemaValidationOption{
+		openapi3.WithStringFormatValidator("uuid", openapi3.NewCallbackValidator(uuid.Validate)),
+	},
+}
 
 // operationKey identifies a route as Gin reports it, such as GET /media/:blobKey.
 type operationKey struct{ method, pattern string }
@@ -60,7 +69,6 @@ func enforceContract(operations map[operationKey]operation, authService *auth.Se
 	return func(c *gin.Context) {
 		current, isInContract := operations[operationKey{c.Request.Method, c.FullPath()}]
 		if !isInContract {
-			c.Request.Body = http.MaxBytesReader(c.Writer, c.Request.Body, maxUploadBodyBytes)
 			return
 		}
 		c.Request.Body = http.MaxBytesReader(c.Writer, c.Request.Body, current.getMaxBodyBytes())
@@ -100,7 +108,7 @@ func validateRequest(c *gin.Context, route *routers.Route) error {
 		Request:    c.Request,
 		PathParams: pathParams,
 		Route:      route,
-		Options:    &openapi3filter.Options{KeepValidatedValue: true},
+		Options:    validationOptions,
 	})
 }
 

@@ -101,10 +101,10 @@ func authoriseRemoval(ctx context.Context, tx *database.OrgTx, userID, membershi
 		return err
 	}
 	role, err := database.FindRole(ctx, tx.DB, tx.OrgID, userID)
-	if err == nil && role != api.RoleOwner {
-		return errOwnerOnly
+	if err != nil {
+		return err
 	}
-	return err
+	return authoriseManagement(role)
 }
 
 // checkOwnerRemains returns errLastOwner if membership is the only active owner. The organisation

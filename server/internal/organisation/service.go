@@ -9,12 +9,10 @@ import (
 	"gorm.io/gorm"
 
 	"snaglens/server/api"
-	"snaglens/server/internal/apierror"
 	"snaglens/server/internal/database"
 	"snaglens/server/internal/mail"
+	"snaglens/server/internal/policy"
 )
-
-var errOwnerOnly = apierror.Forbidden("Only an owner can do this.")
 
 // Notifier announces the changes that write no synced row that their audience can pull.
 type Notifier interface {
@@ -54,9 +52,13 @@ func NewService(deps Dependencies) *Service {
 
 func (s *Service) writeAsOwner(ctx context.Context, orgID, userID uuid.UUID, write func(tx *database.OrgTx) error) error {
 	return s.writer.WriteAsMember(ctx, orgID, userID, func(tx *database.OrgTx, role api.Role) error {
-		if role != api.RoleOwner {
-			return errOwnerOnly
+		if err := authoriseManagement(role); err != nil {
+			return err
 		}
 		return write(tx)
 	})
+}
+
+func authoriseManagement(role api.Role) error {
+	return policy.Authorise(policy.Request{Role: role, Action: policy.ManageOrganisation})
 }
