@@ -1,0 +1,42 @@
+import { File } from 'expo-file-system';
+import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
+
+import type { ImageCompressor } from '../captureTypes';
+import { DeviceError } from '../deviceError';
+import { getCompressedSize, JPEG_QUALITY } from '../photoSize';
+import { detectFullStorage, prepareTargetFile, resolveExistingFile } from './fileAccess';
+
+/** Decodes the image upright and scales it down. Its size is known only after decoding. */
+async function renderScaledImage(uri: string): Promise<ImageRef> {
+  const context = ImageManipulator.manipulate(uri);
+  try {
+    const original = await context.renderAsync();
+    const size = getCompressedSize(original);
+    if (size.width === original.width && size.height === original.height) return original;
+    original.release();
+    return await context.resize(size).renderAsync();
+  } catch (cause) {
+    throw new DeviceError('unreadableImage', `Cannot decode ${uri}.`, { cause });
+  } finally {
+    // A decoded 12-megapixel photo holds 48 MB that the garbage collector is slow to free.
+    context.release();
+  }
+}
+
+export const imageCompressor: ImageCompressor = {
+  async compress(sourcePath, targetPath) {
+    const image = await renderScaledImage(resolveExistingFile(sourcePath).uri);
+    try {
+      return await detectFullStorage(async () => {
+        const { uri, width, height } = await image.saveAsync({
+          format: SaveFormat.JPEG,
+          compress: JPEG_QUALITY,
+        });
+        await new File(uri).move(prepareTargetFile(targetPath), { overwrite: true });
+        return { width, height };
+      });
+    } finally {
+      image.release();
+    }
+  },
+};
