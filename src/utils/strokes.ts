@@ -20,7 +20,8 @@ export function buildStrokePath(points: readonly Point[], image: Size): string {
   const coordinates = points.map(
     ({ x, y }) => `${(x * image.width).toFixed(2)} ${(y * image.height).toFixed(2)}`,
   );
-  return `M${coordinates[0] ?? '0 0'}${coordinates.map((pair) => `L${pair}`).join('')}`;
+  if (coordinates.length === 0) return 'M0 0';
+  return `M${coordinates[0]}L${coordinates.join('L')}`;
 }
 
 export function toPoints(pairs: readonly (readonly number[])[]): Point[] {

@@ -1,0 +1,55 @@
+export const DEFAULT_TRADES = [
+  'Decorator',
+  'Joiner',
+  'Plumber',
+  'Electrician',
+  'Plasterer',
+  'Tiler',
+  'Kitchen fitter',
+  'Mastic',
+  'Flooring',
+  'Window fitter',
+  'Dryliner',
+  'Heating engineer',
+  'Bricklayer',
+  'Roofer',
+  'Groundworker',
+  'Landscaper',
+  'Cleaner',
+] as const;
+
+export const DEFAULT_ROOMS = [
+  'Kitchen',
+  'Lounge',
+  'Bathroom',
+  'Bedroom 1',
+  'Bedroom 2',
+  'Bedroom 3',
+  'Hall',
+  'En suite',
+  'WC',
+  'Dining room',
+  'Stairs',
+  'Landing',
+  'Utility',
+  'Loft',
+  'Balcony',
+  'Garage',
+  'Garden',
+  'Communal area',
+  'Outside',
+] as const;
+
+/** Suggested until the organisation has titles of its own. */
+export const DEFAULT_TITLES: readonly { title: string; trade: (typeof DEFAULT_TRADES)[number] }[] =
+  [
+    { title: 'Touch up paint', trade: 'Decorator' },
+    { title: 'Crack in plaster', trade: 'Plasterer' },
+    { title: 'Gap in sealant', trade: 'Mastic' },
+    { title: 'Door needs adjusting', trade: 'Joiner' },
+    { title: 'Cracked tile', trade: 'Tiler' },
+    { title: 'Socket not level', trade: 'Electrician' },
+    { title: 'Leak to pipework', trade: 'Plumber' },
+    { title: 'Scratched glass', trade: 'Window fitter' },
+    { title: 'Needs cleaning', trade: 'Cleaner' },
+  ];
