@@ -2,7 +2,6 @@ package httpapi
 
 import (
 	"context"
-	"errors"
 	"io"
 	"mime/multipart"
 	"net/http"
@@ -31,8 +30,6 @@ func (s *server) UploadMedia(ctx context.Context, request api.UploadMediaRequest
 	upload.UserID = getUserID(ctx)
 	result, err := s.Media.Upload(ctx, upload)
 	switch {
-	case errors.Is(err, io.ErrUnexpectedEOF):
-		return nil, apierror.InvalidRequest("file ended before its closing boundary.").WithCause(err)
 	case err != nil:
 		return nil, err
 	case result.BlobKey == "":

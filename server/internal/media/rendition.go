@@ -86,8 +86,8 @@ func (s *Service) SaveReencodedImage(ctx context.Context, orgID uuid.UUID, conte
 
 	var original model.Blob
 	var err error
-	if original.SizeBytes, err = s.storage.writePart(path, 0, limitReader(content, MaxUploadBytes)); err != nil {
-		return model.Blob{}, replaceLimitError(wrapStorageError(err), errFileTooLarge)
+	if original.SizeBytes, err = s.storage.writePart(path, 0, newUploadReader(content, MaxUploadBytes, errFileTooLarge)); err != nil {
+		return model.Blob{}, wrapStorageError(err)
 	}
 	if err := inspectFile(path, &original); err != nil {
 		return model.Blob{}, err

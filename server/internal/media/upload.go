@@ -5,7 +5,6 @@ import (
 	"errors"
 	"fmt"
 	"io"
-	"net/http"
 	"os"
 	"time"
 
@@ -58,8 +57,8 @@ func (s *Service) Upload(ctx context.Context, upload Upload) (UploadResult, erro
 	if upload.Part != nil {
 		return s.uploadPart(ctx, upload)
 	}
-	blob, err := s.Save(ctx, upload.OrgID, limitReader(upload.Content, MaxUploadBytes))
-	return UploadResult{BlobKey: blob.Key}, replaceLimitError(err, errFileTooLarge)
+	blob, err := s.Save(ctx, upload.OrgID, newUploadReader(upload.Content, MaxUploadBytes, errFileTooLarge))
+	return UploadResult{BlobKey: blob.Key}, err
 }
 
 func (s *Service) uploadPart(ctx context.Context, upload Upload) (UploadResult, error) {
@@ -75,9 +74,10 @@ func (s *Service) uploadPart(ctx context.Context, upload Upload) (UploadResult, 
 	}
 
 	path := s.storage.getPartPath(fmt.Sprintf("%s_%s_%d", upload.UserID, part.UploadID, part.TotalSize))
-	receivedBytes, err := s.storage.writePart(path, part.Offset, limitReader(upload.Content, part.TotalSize-part.Offset))
+	content := newUploadReader(upload.Content, part.TotalSize-part.Offset, apierror.InvalidRequest("file extends past totalSize."))
+	receivedBytes, err := s.storage.writePart(path, part.Offset, content)
 	if err != nil {
-		return UploadResult{}, replaceLimitError(wrapStorageError(err), apierror.InvalidRequest("file extends past totalSize."))
+		return UploadResult{}, wrapStorageError(err)
 	}
 	if receivedBytes < part.TotalSize {
 		return UploadResult{ReceivedBytes: receivedBytes}, nil
@@ -112,16 +112,4 @@ func (s *Service) findUploadedBlob(ctx context.Context, orgID uuid.UUID, uploadI
 // PurgeIncompleteFiles deletes abandoned parts and the temporary files that a crash left.
 func (s *Service) PurgeIncompleteFiles(context.Context) error {
 	return s.storage.removeIncompleteFiles(s.now().Add(-incompleteFileRetention))
-}
-
-// limitReader fails with *http.MaxBytesError, where io.LimitReader would truncate silently.
-func limitReader(content io.Reader, maxBytes int64) io.Reader {
-	return http.MaxBytesReader(nil, io.NopCloser(content), maxBytes)
-}
-
-func replaceLimitError(err, replacement error) error {
-	if _, isOverLimit := errors.AsType[*http.MaxBytesError](err); isOverLimit {
-		return replacement
-	}
-	return err
 }
