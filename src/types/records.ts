@@ -10,15 +10,21 @@ type Local<Name extends keyof Schemas, ServerOwned extends keyof Schemas[Name] =
 > &
   Partial<Pick<Schemas[Name], ServerOwned>> & { serverChangedAt?: string };
 
+/** Present while the record's file is in the op queue. Never persist `localUri`. */
+interface LocalFile {
+  localUri?: string;
+  localPath?: string;
+}
+
 export type Project = Local<'Project'>;
 export type Gallery = Local<'Gallery'>;
-export type Photo = Local<'Photo', 'blobKey'>;
+export type Photo = Local<'Photo', 'blobKey'> & LocalFile;
 /** `number` is provisional while `snagReference` is absent. */
 export type Pin = Local<'Pin', 'snagReference'>;
 export type PinTask = Local<'PinTask'>;
 export type PinEvent = Local<'PinEvent'>;
 export type PinNote = Local<'PinNote'>;
-export type Attachment = Local<'Attachment', 'blobKey'>;
+export type Attachment = Local<'Attachment', 'blobKey'> & LocalFile;
 export type Stroke = Local<'Stroke'>;
 export type ShareLink = Local<'ShareLink'>;
 export type GalleryComment = Local<'GalleryComment'>;
@@ -44,6 +50,11 @@ export interface Records {
 export type RecordType = keyof Records;
 export type AnyRecord = Records[RecordType];
 
+export interface RecordRef<Type extends RecordType = RecordType> {
+  type: Type;
+  id: string;
+}
+
 export type PinStatus = Schemas['PinStatus'];
 export type Priority = Schemas['Priority'];
 /** `[x, y]`, in fractions of the image size. */
@@ -60,4 +71,18 @@ export interface Snag {
   photo: Photo;
   gallery: Gallery;
   project: Project;
+}
+
+export interface ProjectSummary {
+  project: Project;
+  galleryCount: number;
+  photoCount: number;
+  counts: SnagCounts;
+  coverPhoto: Photo | undefined;
+}
+
+export interface SignOffStatus {
+  signOff: SignOff;
+  /** A snag was added or reopened after the signature. */
+  hasChanged: boolean;
 }

@@ -1,0 +1,83 @@
+import type { Photo, ProjectSummary, RecordRef, SignOff, SignOffStatus } from '@/types/records';
+
+import { ROOT_ID, type RecordView } from '../recordView';
+import { listChildren } from './children';
+import { countSnags, listSnags } from './snags';
+
+/** Returns the chosen cover while it is still in the gallery, otherwise the first photo. */
+export function getCoverPhoto(view: RecordView, galleryId: string): Photo | undefined {
+  const chosenPhoto = view.get('photo', view.get('gallery', galleryId)?.coverPhotoId ?? '');
+  if (chosenPhoto?.galleryId === galleryId) return chosenPhoto;
+  return listChildren(view, 'photo', galleryId)[0];
+}
+
+export function listProjectSummaries(view: RecordView): readonly ProjectSummary[] {
+  return view.derive(ROOT_ID, 'projectSummaries', () =>
+    listChildren(view, 'project').map((project) =>
+      view.derive(project.id, 'summary', () => {
+        const galleries = listChildren(view, 'gallery', project.id);
+        const photoLists = galleries.map(({ id }) => listChildren(view, 'photo', id));
+        const coverGallery = galleries[photoLists.findIndex((photos) => photos.length > 0)];
+        return {
+          project,
+          galleryCount: galleries.length,
+          photoCount: photoLists.reduce((total, photos) => total + photos.length, 0),
+          counts: countSnags(view, { type: 'project', id: project.id }),
+          coverPhoto: coverGallery && getCoverPhoto(view, coverGallery.id),
+        };
+      }),
+    ),
+  );
+}
+
+/** Returns the sign-offs of a gallery, or of a project and its galleries, oldest first. */
+export function listSignOffs(
+  view: RecordView,
+  scope: RecordRef<'project' | 'gallery'>,
+): readonly SignOff[] {
+  const signOffs = listChildren(view, 'signOff').filter(
+    ({ projectId, galleryId }) => scope.id === projectId || scope.id === galleryId,
+  );
+  return view.intern(scope.id, 'signOffs', signOffs);
+}
+
+/** Describes the latest sign-off whose scope is exactly `scope`. */
+export function getSignOffStatus(
+  view: RecordView,
+  scope: RecordRef<'project' | 'gallery'>,
+): SignOffStatus | undefined {
+  const signOff = listSignOffs(view, scope)
+    .filter(({ projectId, galleryId }) => (galleryId ?? projectId) === scope.id)
+    .pop();
+  if (!signOff) return undefined;
+  const lastOpenedTime = view.derive(scope.id, 'lastOpenedTime', () =>
+    findLastOpenedTime(view, scope),
+  );
+  const hasChanged = lastOpenedTime > Date.parse(signOff.createdAt);
+  return view.intern(scope.id, 'signOffStatus', { signOff, hasChanged });
+}
+
+/** Returns when a snag was last added or reopened. */
+function findLastOpenedTime(view: RecordView, scope: RecordRef<'project' | 'gallery'>): number {
+  return listSnags(view, scope)
+    .flatMap(({ pin }) => [
+      pin,
+      ...view.getChildren('pinEvent', pin.id).filter(({ type }) => type === 'reopened'),
+    ])
+    .reduce((latestTime, { createdAt }) => Math.max(latestTime, Date.parse(createdAt)), 0);
+}
+
+/** True if `userId` created every photo and pin in `scope`, which lets a member delete it. */
+export function isEntirelyOwnedBy(
+  view: RecordView,
+  scope: RecordRef<'gallery' | 'photo'>,
+  userId: string,
+): boolean {
+  if (scope.type === 'gallery') {
+    return view
+      .getChildren('photo', scope.id)
+      .every(({ id }) => isEntirelyOwnedBy(view, { type: 'photo', id }, userId));
+  }
+  const records = [view.get('photo', scope.id), ...view.getChildren('pin', scope.id)];
+  return records.every((record) => record?.createdBy === userId);
+}

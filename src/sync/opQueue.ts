@@ -1,0 +1,133 @@
+import pLimit from 'p-limit';
+
+import type { KeyValueStorage } from '@/device/types';
+
+import { findRoots, type OpDraft, type QueuedOp } from './ops';
+import { SegmentedTable } from './storage/segmentedTable';
+
+interface OpQueueOptions {
+  storage: KeyValueStorage;
+  keyPrefix: string;
+  createId(): string;
+  getTimestamp(): string;
+  /** Receives the added, changed and removed ops once the change is durable. */
+  onChange(changedOps: readonly QueuedOp[]): void;
+}
+
+interface QueueChange {
+  savedOps?: readonly QueuedOp[];
+  removedOps?: readonly QueuedOp[];
+}
+
+/**
+ * One organisation's unsent ops. Changes run one at a time, and readers see a change only after
+ * it is stored. Each callback runs when its change starts, so it reads current state.
+ */
+export class OpQueue {
+  private readonly options: OpQueueOptions;
+  private readonly table: SegmentedTable<QueuedOp>;
+  private readonly limitWrites = pLimit(1);
+  /** In sequence order. */
+  private readonly opsById = new Map<string, QueuedOp>();
+  private lastSequence = 0;
+
+  constructor(options: OpQueueOptions) {
+    this.options = options;
+    this.table = new SegmentedTable(options.storage, options.keyPrefix);
+  }
+
+  async load(storedKeys: readonly string[]): Promise<void> {
+    await this.table.load(storedKeys);
+    const ops = this.table.list().sort((first, second) => first.sequence - second.sequence);
+    this.lastSequence = ops[ops.length - 1]?.sequence ?? 0;
+    this.publish({ savedOps: ops });
+  }
+
+  get(opId: string): QueuedOp | undefined {
+    return this.opsById.get(opId);
+  }
+
+  list(): QueuedOp[] {
+    return [...this.opsById.values()];
+  }
+
+  /** Maps the id of each op in Sync issues to the failed op under which it is listed. */
+  findIssueRoots(): Map<string, QueuedOp> {
+    return findRoots(this.list(), (op) => op.failure !== undefined);
+  }
+
+  /** Returns the ops that are neither failed nor dependants of a failed create. */
+  listPending(): QueuedOp[] {
+    const issueRoots = this.findIssueRoots();
+    return this.list().filter((op) => !issueRoots.has(op.id));
+  }
+
+  append(buildDrafts: () => readonly OpDraft[]): Promise<void> {
+    return this.write(() => ({
+      savedOps: buildDrafts().map((draft) => ({
+        ...draft,
+        id: this.options.createId(),
+        sequence: this.takeSequence(),
+        createdAt: this.options.getTimestamp(),
+        attempts: 0,
+      })),
+    }));
+  }
+
+  /** Merges `getChanges(op)` into the current version of each op that is still queued. */
+  update(
+    ops: readonly QueuedOp[],
+    getChanges: (op: QueuedOp) => Partial<QueuedOp> | undefined,
+  ): Promise<void> {
+    return this.write(() => ({
+      savedOps: ops.flatMap(({ id }) => {
+        const op = this.get(id);
+        const changes = op && getChanges(op);
+        return changes ? [{ ...op, ...changes }] : [];
+      }),
+    }));
+  }
+
+  /** Removes ops in the order given, which a crash can interrupt between two segments. */
+  remove(selectOps: () => readonly QueuedOp[]): Promise<void> {
+    return this.write(() => ({ removedOps: selectOps() }));
+  }
+
+  /** Returns a sequence number after every queued op's. */
+  takeSequence(): number {
+    this.lastSequence += 1;
+    return this.lastSequence;
+  }
+
+  private write(buildChange: () => QueueChange): Promise<void> {
+    return this.limitWrites(async () => {
+      const { savedOps = [], removedOps = [] } = buildChange();
+      if (savedOps.length + removedOps.length === 0) return;
+      savedOps.forEach((op) => this.table.put(op));
+      removedOps.forEach((op) => this.table.delete(op.id));
+      try {
+        await this.table.flush();
+      } catch (error) {
+        savedOps.forEach((op) => this.restoreRow(op.id));
+        throw error;
+      }
+      this.publish({ savedOps, removedOps });
+    });
+  }
+
+  private restoreRow(opId: string): void {
+    const publishedOp = this.get(opId);
+    if (publishedOp) this.table.put(publishedOp);
+    else this.table.delete(opId);
+  }
+
+  private publish({ savedOps = [], removedOps = [] }: QueueChange): void {
+    for (const op of savedOps) {
+      // Deleting first moves an op with a new sequence number to the end of the map.
+      if (this.get(op.id)?.sequence !== op.sequence) this.opsById.delete(op.id);
+      this.opsById.set(op.id, op);
+    }
+    removedOps.forEach((op) => this.opsById.delete(op.id));
+    this.options.onChange([...savedOps, ...removedOps]);
+  }
+}
