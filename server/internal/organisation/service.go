@@ -14,7 +14,8 @@ import (
 	"snaglens/server/internal/policy"
 )
 
-// Notifier announces the changes that write no synced row that their audience can pull.
+// Notifier announces the changes that database.Writer does not: a rename or a new logo, which writes
+// no synced row, and a removal, whose subject is no longer a member.
 type Notifier interface {
 	NotifyChange(orgID uuid.UUID)
 	NotifyUser(orgID, userID uuid.UUID)

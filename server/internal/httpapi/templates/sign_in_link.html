@@ -55,7 +55,7 @@
         <circle cx="32" cy="28" r="6" fill="#d63a09" />
       </svg>
       <h1>Sign in to Snaglens</h1>
-      <p>Tap the button on the phone that has the app.</p>
+      <p>Continue in the app on this phone.</p>
       <a href="snaglens://sign-in?token={{.Token}}">Open Snaglens</a>
       <small>Reading this on a computer? Type the 6-digit code from the e-mail into the app instead.</small>
     </main>
