@@ -124,7 +124,11 @@ func (w *workload) pushNotes(ctx context.Context) {
 	for len(ops) > 0 {
 		var response api.PushResult
 		body, err := json.Marshal(api.PushRequest{OrgID: w.client.OrgID, Ops: ops})
-		if !assert.NoError(w.t, err) || !w.postUntilAccepted(ctx, "/sync/ops", "application/json", body, &response) {
+		if err != nil {
+			w.t.Errorf("encode push request: %v", err)
+			return
+		}
+		if !w.postUntilAccepted(ctx, "/sync/ops", "application/json", body, &response) {
 			return
 		}
 		ops = w.recordResults(ops, response.Results)

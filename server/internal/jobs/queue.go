@@ -17,7 +17,7 @@ import (
 const (
 	workerCount     = 4
 	maxRetryCount   = 3
-	enqueueTimeout  = 500 * time.Millisecond
+	enqueueTimeout  = time.Second
 	shutdownTimeout = 10 * time.Second
 	// uniqueDuration is how long an unfinished task suppresses an identical one.
 	uniqueDuration = 45 * time.Second

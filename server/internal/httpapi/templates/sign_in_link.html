@@ -32,7 +32,7 @@
         display: block;
         margin: 28px 0 20px;
         padding: 15px;
-        border-radius: 14px;
+        border-radius: 28px;
         color: #ffffff;
         background: #d63a09;
         font-weight: 600;
@@ -51,8 +51,9 @@
     <main>
       <svg width="64" height="64" viewBox="0 0 64 64" aria-hidden="true">
         <rect width="64" height="64" rx="16" fill="#d63a09" />
-        <path d="M32 52c-9-9-15-15-15-24a15 15 0 0 1 30 0c0 9-6 15-15 24z" fill="#ffffff" />
-        <circle cx="32" cy="28" r="6" fill="#d63a09" />
+        <path d="M32 54.5 18.8 38.2a17 17 0 1 1 26.4 0z" fill="#ffffff" />
+        <circle cx="32" cy="27.5" r="9.2" fill="#d63a09" />
+        <circle cx="35.2" cy="24.3" r="2.9" fill="#ffffff" />
       </svg>
       <h1>Sign in to Snaglens</h1>
       <p>Continue in the app on this phone.</p>

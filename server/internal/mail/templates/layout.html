@@ -20,7 +20,7 @@
             <strong>{{.Title}}</strong>{{with .Detail}}<br /><span style="color: #636369">{{.}}</span>{{end}}
           </p>
           {{end}}
-          {{with .Action}}<p style="margin: 20px 0 0"><a href="{{.URL}}" style="display: block; padding: 14px; border-radius: 12px; background: #d63a09; color: #ffffff; font-weight: 600; text-align: center; text-decoration: none">{{.Label}}</a></p>{{end}}
+          {{with .Action}}<p style="margin: 20px 0 0"><a href="{{.URL}}" style="display: block; padding: 14px; border-radius: 26px; background: #d63a09; color: #ffffff; font-weight: 600; text-align: center; text-decoration: none">{{.Label}}</a></p>{{end}}
         </td>
       </tr>
       {{with .Footer}}
