@@ -5,13 +5,11 @@ import { useServices } from './useServices';
 
 const REFRESH_INTERVAL_MS = 60_000;
 
-export const ACCOUNT_QUERY_KEY = 'account';
-
 /** Keeps the cached user, roles and invitations current. With no signal the cache stays as it is. */
 export function useAccountRefresh(userId: string) {
   const { device, session } = useServices();
   const { refetch } = useQuery({
-    queryKey: [ACCOUNT_QUERY_KEY, userId],
+    queryKey: ['account', userId],
     queryFn: session.refresh,
     refetchInterval: REFRESH_INTERVAL_MS,
   });
@@ -20,4 +18,5 @@ export function useAccountRefresh(userId: string) {
       device.network.subscribe((isConnected) => isConnected && refetch({ cancelRefetch: false })),
     [device, refetch],
   );
+  return refetch;
 }

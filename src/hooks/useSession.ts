@@ -3,21 +3,28 @@ import { useStore } from 'zustand';
 
 import { getCurrentMembership } from '@/store/session';
 import type { Account } from '@/store/sessionStorage';
+import type { Workspace } from '@/store/workspace';
 import type { Membership } from '@/types/api';
 
 import { useServices } from './useServices';
 
-export const AccountContext = createContext<Account | null>(null);
+export const SignedInUserContext = createContext<{ account: Account; workspace: Workspace } | null>(
+  null,
+);
 
 export function useSessionState() {
   return useStore(useServices().session.store);
 }
 
-/** The signed-in user and their memberships. For screens that exist only while signed in. */
+/** For components that exist only while a user is signed in, with or without an organisation. */
+export function useSignedInUser() {
+  const signedInUser = useContext(SignedInUserContext);
+  if (!signedInUser) throw new Error('useSignedInUser requires a signed-in user.');
+  return signedInUser;
+}
+
 export function useAccount(): Account {
-  const account = useContext(AccountContext);
-  if (!account) throw new Error('useAccount requires a signed-in user.');
-  return account;
+  return useSignedInUser().account;
 }
 
 /** The user's membership of the organisation that the screens show. */

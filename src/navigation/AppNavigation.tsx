@@ -10,6 +10,7 @@ import { DisplayNamePrompt } from '@/components/account/DisplayNamePrompt';
 import { SignInLinkDialog } from '@/components/auth/SignInLinkDialog';
 import { OverlayHost } from '@/components/common/OverlayHost';
 import { colors } from '@/constants/theme';
+import { useServices } from '@/hooks/useServices';
 import { useSessionState } from '@/hooks/useSession';
 import { useSignInLink } from '@/hooks/useSignInLink';
 import { NoOrganisationScreen } from '@/screens/account/NoOrganisationScreen';
@@ -28,6 +29,7 @@ export type NavigationRef = Ref<NavigationContainerRef<RootStackParamList>>;
 /** Chooses the screens for the session. A change of user or organisation starts them afresh. */
 export function AppNavigation({ navigationRef }: { navigationRef?: NavigationRef }) {
   const { account } = useSessionState();
+  const workspace = useServices().getWorkspace();
   const signInLink = useSignInLink();
   const orgId = account && getCurrentMembership(account)?.orgId;
 
@@ -44,9 +46,9 @@ export function AppNavigation({ navigationRef }: { navigationRef?: NavigationRef
       </OverlayHost>
     </NavigationContainer>
   );
-  if (!account) return screens;
+  if (!account || !workspace) return screens;
   return (
-    <SignedInProviders key={account.user.id} account={account}>
+    <SignedInProviders key={account.user.id} account={account} workspace={workspace}>
       {screens}
     </SignedInProviders>
   );

@@ -2,7 +2,7 @@ import { createNavigationContainerRef } from '@react-navigation/native';
 import { act, render, waitFor } from '@testing-library/react-native';
 
 import type { RootStackParamList } from '@/navigation/types';
-import { createServices } from '@/store/services';
+import { createServices, type Services } from '@/store/services';
 import { createSessionStorage } from '@/store/sessionStorage';
 import type { Role } from '@/types/api';
 
@@ -10,6 +10,16 @@ import { App } from '../../App';
 import { createSeeder } from '../builders/seedRecords';
 import { createFakeDevice, type FakeDevice } from '../device/createFakeDevice';
 import { createInMemoryServer } from '../server/inMemoryServer';
+
+const runningServices = new Set<Services>();
+
+function stopServices(services: Services) {
+  services.getWorkspace()?.stop();
+  services.queryClient.clear();
+  runningServices.delete(services);
+}
+
+afterEach(() => runningServices.forEach(stopServices));
 
 export type Fixture = ReturnType<typeof createFixture>;
 
@@ -42,6 +52,7 @@ export async function launchApp({
   device: FakeDevice;
 }) {
   const services = createServices(device, server.adapter);
+  runningServices.add(services);
   const navigation = createNavigationContainerRef<RootStackParamList>();
   const { unmount } = render(<App services={services} navigationRef={navigation} />);
   await waitFor(() => expect(navigation.isReady()).toBe(true));
@@ -49,7 +60,11 @@ export async function launchApp({
   return {
     services,
     navigation,
-    unmount,
+    /** Ends the process. `launchApp` with the same device is then a restart. */
+    quit() {
+      unmount();
+      stopServices(services);
+    },
     navigate: <Route extends keyof RootStackParamList>(
       name: Route,
       params?: RootStackParamList[Route],
@@ -61,7 +76,7 @@ export async function launchApp({
         device.setConnected(isOnline);
       }),
     /** Runs one sync cycle to its end. */
-    sync: () => act(async () => {}),
+    sync: () => act(async () => services.getWorkspace()?.sync()),
   };
 }
 

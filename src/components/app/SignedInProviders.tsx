@@ -1,16 +1,47 @@
-import type { ReactNode } from 'react';
+import { useEffect, useMemo, type ReactNode } from 'react';
 
+import { showToast } from '@/components/common/Toast';
 import { useAccountRefresh } from '@/hooks/useAccountRefresh';
-import { AccountContext } from '@/hooks/useSession';
+import { SignedInUserContext } from '@/hooks/useSession';
+import { WorkspaceProvider } from '@/hooks/useWorkspace';
+import { getCurrentMembership } from '@/store/session';
 import type { Account } from '@/store/sessionStorage';
+import type { Workspace } from '@/store/workspace';
 
-export function SignedInProviders({
-  account,
-  children,
-}: {
+interface SignedInProvidersProps {
   account: Account;
+  workspace: Workspace;
   children: ReactNode;
-}) {
-  useAccountRefresh(account.user.id);
-  return <AccountContext value={account}>{children}</AccountContext>;
+}
+
+export function SignedInProviders({ account, workspace, children }: SignedInProvidersProps) {
+  const refreshAccount = useAccountRefresh(account.user.id);
+  const orgId = getCurrentMembership(account)?.orgId;
+  const signedInUser = useMemo(() => ({ account, workspace }), [account, workspace]);
+
+  useEffect(() => {
+    // The services stop the workspace when its user signs out.
+    workspace.start();
+    return workspace.subscribeToNotices(({ type, message }) => {
+      if (type === 'accessChanged') void refreshAccount();
+      const isFailure = type === 'changeRejected' || type === 'storageFull';
+      showToast(message, { type: isFailure ? 'error' : 'info' });
+    });
+  }, [workspace, refreshAccount]);
+
+  return (
+    <SignedInUserContext value={signedInUser}>
+      {orgId ? (
+        <WorkspaceProvider
+          workspace={workspace}
+          memberships={account.memberships}
+          currentOrgId={orgId}
+        >
+          {children}
+        </WorkspaceProvider>
+      ) : (
+        children
+      )}
+    </SignedInUserContext>
+  );
 }

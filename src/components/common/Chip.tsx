@@ -8,15 +8,26 @@ import { Touchable } from './Touchable';
 interface ChipProps {
   label: string;
   icon?: LucideIcon;
+  /** Set on a filter, which makes it a toggle button. */
   isSelected?: boolean;
+  /** Greys a chip whose value is not set. */
+  isPlaceholder?: boolean;
   /** Without it the chip is read-only. */
   onPress?: () => void;
   accessibilityLabel?: string;
 }
 
 /** A 36 dp pill inside a 48 dp target, so rows of chips need no vertical gap. */
-export function Chip({ label, icon, isSelected, onPress, accessibilityLabel = label }: ChipProps) {
-  const color = isSelected ? 'white' : 'text';
+export function Chip({
+  label,
+  icon,
+  isSelected,
+  isPlaceholder,
+  onPress,
+  accessibilityLabel = label,
+}: ChipProps) {
+  const restingColor = isPlaceholder ? 'textSecondary' : 'text';
+  const color = isSelected ? 'white' : restingColor;
   const pill = (
     <View
       className={`my-1.5 min-h-9 min-w-touchTarget max-w-full flex-row items-center justify-center gap-1.5 rounded-pill px-3.5 ${isSelected ? 'bg-text' : 'bg-surface'}`}
@@ -31,6 +42,7 @@ export function Chip({ label, icon, isSelected, onPress, accessibilityLabel = la
   return (
     <Touchable
       aria-label={accessibilityLabel}
+      aria-pressed={isSelected}
       accessibilityState={{ selected: isSelected }}
       onPress={() => onPress()}
       className="max-w-full"

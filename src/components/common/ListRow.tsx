@@ -18,6 +18,8 @@ interface ListRowProps extends Pick<
   /** Defaults to a chevron on a pressable row; `null` removes it. */
   trailing?: ReactNode;
   isDestructive?: boolean;
+  /** Truncates instead of wrapping, for text with no spaces such as an e-mail address. */
+  isSingleLine?: boolean;
   onPress?: () => void;
 }
 
@@ -32,6 +34,7 @@ export function ListRow({
   onPress,
   trailing = onPress && <Icon icon={ChevronRight} size={18} color="textSecondary" />,
   isDestructive,
+  isSingleLine,
   ...accessibilityProps
 }: ListRowProps) {
   const color = isDestructive ? 'danger' : 'text';
@@ -40,11 +43,15 @@ export function ListRow({
       {icon && <Icon icon={icon} color={color} />}
       {leading}
       <View className="flex-1">
-        <Text weight={leading ? 'semibold' : 'medium'} color={color} numberOfLines={2}>
+        <Text
+          weight={leading ? 'semibold' : 'medium'}
+          color={color}
+          numberOfLines={isSingleLine ? 1 : 2}
+        >
           {title}
         </Text>
         {subtitle !== undefined && (
-          <Text variant="caption" numberOfLines={3}>
+          <Text variant="caption" numberOfLines={isSingleLine ? 1 : undefined}>
             {subtitle}
           </Text>
         )}

@@ -1,5 +1,6 @@
 import { FormSheet } from './FormSheet';
 import { FormTextField } from './FormTextField';
+import { Text } from './Text';
 import type { TextFieldProps } from './TextField';
 
 interface TextPromptSheetProps extends Pick<
@@ -9,6 +10,8 @@ interface TextPromptSheetProps extends Pick<
   isVisible: boolean;
   title: string;
   subtitle?: string;
+  /** A paragraph above the field, such as what a deletion takes with it. */
+  description?: string;
   submitLabel: string;
   skipLabel?: string;
   isDestructive?: boolean;
@@ -25,6 +28,7 @@ export function TextPromptSheet({
   isVisible,
   title,
   subtitle,
+  description,
   submitLabel,
   skipLabel,
   isDestructive,
@@ -40,13 +44,16 @@ export function TextPromptSheet({
       onSubmit={({ text }) => onSubmit(text)}
     >
       {({ control }, submit) => (
-        <FormTextField
-          control={control}
-          name="text"
-          autoFocus
-          onSubmitEditing={fieldProps.multiline ? undefined : submit}
-          {...fieldProps}
-        />
+        <>
+          {description !== undefined && <Text color="textSecondary">{description}</Text>}
+          <FormTextField
+            control={control}
+            name="text"
+            autoFocus={description === undefined}
+            onSubmitEditing={fieldProps.multiline ? undefined : submit}
+            {...fieldProps}
+          />
+        </>
       )}
     </FormSheet>
   );

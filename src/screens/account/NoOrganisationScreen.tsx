@@ -2,6 +2,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 
+import { AccountExitCard } from '@/components/account/AccountExitCard';
 import { EmptyState } from '@/components/common/EmptyState';
 import { Screen } from '@/components/common/Screen';
 import { ScreenScrollView } from '@/components/common/ScreenScrollView';
@@ -22,6 +23,7 @@ export function NoOrganisationScreen() {
           action={{ label: 'Create organisation', icon: Plus, onPress: () => setIsCreating(true) }}
         />
         <InvitationCards />
+        <AccountExitCard />
       </ScreenScrollView>
       <CreateOrganisationSheet isVisible={isCreating} onClose={() => setIsCreating(false)} />
     </Screen>

@@ -1,0 +1,28 @@
+import type { SyncStatus } from '@/types/sync';
+
+import { formatCount, joinDetails } from './format';
+
+export type SyncState = 'error' | 'offline' | 'pending' | 'checking' | 'synced';
+
+function getSyncState(status: SyncStatus): SyncState {
+  if (status.issueCount > 0 || status.hasError) return 'error';
+  if (status.isOffline) return 'offline';
+  if (status.pendingCount > 0) return 'pending';
+  return status.lastSyncedAt === undefined ? 'checking' : 'synced';
+}
+
+/** The banner's state and text. "Synced" needs an empty queue and a completed cycle. */
+export function summariseSync(status: SyncStatus): { state: SyncState; label: string } {
+  const { isOffline, issueCount, pendingCount } = status;
+  const state = getSyncState(status);
+  const issueText = issueCount > 0 && formatCount(issueCount, 'issue');
+  const pendingText = pendingCount > 0 && `${pendingCount} pending`;
+  const labels: Record<SyncState, string> = {
+    error: joinDetails(isOffline ? 'Offline' : 'Error', issueText || pendingText),
+    offline: joinDetails('Offline', pendingText),
+    pending: joinDetails(pendingText),
+    checking: 'Syncing',
+    synced: 'Synced',
+  };
+  return { state, label: labels[state] };
+}
