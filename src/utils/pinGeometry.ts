@@ -14,7 +14,9 @@ export interface Size {
 export interface Rect extends Point, Size {}
 
 /** Scales the image about its centre, then moves it by `x` and `y` screen points. */
-export interface Zoom extends Point {
+export type Zoom = {
+  x: number;
+  y: number;
   scale: number;
 }
 

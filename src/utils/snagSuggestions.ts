@@ -66,11 +66,8 @@ export function findMatches<Item>(
   return matches;
 }
 
-/** Returns the room of another pin on the photo, or else of the gallery's previous snag. */
-export function getCarriedOverRoom(newestSnags: readonly Snag[], snag: Snag): string | undefined {
-  const previousSnags = newestSnags.filter(
-    ({ id, gallery, task }) => id !== snag.id && gallery.id === snag.gallery.id && task.room,
-  );
-  const source = previousSnags.find(({ photo }) => photo.id === snag.photo.id) ?? previousSnags[0];
-  return source?.task.room;
+/** Returns the room of the latest snag on the photo, or else in its gallery, that has one. */
+export function getCarriedOverRoom(gallerySnags: readonly Snag[], photoId: string) {
+  const candidates = sortByNewest(gallerySnags).filter(({ task }) => task.room);
+  return (candidates.find(({ photo }) => photo.id === photoId) ?? candidates[0])?.task.room;
 }

@@ -1,38 +1,46 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/common/Button';
 import { Chip } from '@/components/common/Chip';
 import { Sheet } from '@/components/common/Sheet';
 import { TextField } from '@/components/common/TextField';
-import { findMatches, isSameChoice } from '@/utils/snagSuggestions';
+import fieldLimits from '@/constants/fieldLimits.json';
+import { DEFAULT_ROOMS, DEFAULT_TRADES } from '@/constants/snagDefaults';
+import { useNewestSnags } from '@/hooks/useNewestSnags';
+import { findMatches, isSameChoice, listDistinctChoices } from '@/utils/snagSuggestions';
 import { getLengthError } from '@/utils/text';
 
 const MAX_VISIBLE_CHOICES = 60;
+const DEFAULT_CHOICES = { trade: DEFAULT_TRADES, room: DEFAULT_ROOMS };
 
 /** The contract of every picker. A pick calls `onClose`, then `onSelect`; null clears the value. */
 export interface PickerSheetProps {
   isVisible: boolean;
   value?: string;
+  /** Labels the button that clears `value`. */
+  clearLabel?: string;
   onSelect: (value: string | null) => void;
   onClose: () => void;
 }
 
 interface ChoicePickerSheetProps extends PickerSheetProps {
+  field: keyof typeof DEFAULT_CHOICES;
   title: string;
-  fieldLabel: string;
-  clearLabel: string;
-  maxLength: number;
-  choices: readonly string[];
 }
 
-/** Picks one of `choices`, or a typed value. Typing an existing choice picks its spelling. */
+/** Offers the values in use and the defaults. Typing one of them picks its existing spelling. */
 export function ChoicePickerSheet(props: ChoicePickerSheetProps) {
-  const { isVisible, title, fieldLabel, clearLabel, maxLength, choices, value } = props;
+  const { isVisible, field, title, value } = props;
+  const snags = useNewestSnags(isVisible);
+  const choices = useMemo(
+    () => listDistinctChoices([...snags.map(({ task }) => task[field]), ...DEFAULT_CHOICES[field]]),
+    [snags, field],
+  );
   const [query, setQuery] = useState('');
   const typedValue = query.trim();
-  const lengthError = getLengthError(typedValue, maxLength);
+  const lengthError = getLengthError(typedValue, fieldLimits[field]);
   const existingChoice = choices.find((choice) => isSameChoice(choice, typedValue));
   const isNewValue = typedValue !== '' && !existingChoice && !lengthError;
 
@@ -58,13 +66,17 @@ export function ChoicePickerSheet(props: ChoicePickerSheetProps) {
           <Button label={`Use “${typedValue}”`} icon={Plus} onPress={() => select(typedValue)} />
         ) : (
           value !== undefined && (
-            <Button label={clearLabel} variant="secondary" onPress={() => select(null)} />
+            <Button
+              label={props.clearLabel ?? `No ${field}`}
+              variant="secondary"
+              onPress={() => select(null)}
+            />
           )
         )
       }
     >
       <TextField
-        label={fieldLabel}
+        label={`Find or type a ${field}`}
         value={query}
         onChangeText={setQuery}
         errorMessage={lengthError}
