@@ -1,17 +1,15 @@
-import { execFile, spawn, type ChildProcess } from 'node:child_process';
+import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { createServer, type AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { promisify } from 'node:util';
 
-import { parseSignInMail, type Mail, type SignInMail } from './signInMail';
+import { createInboxReader, type InboxReader } from './inboxReader';
+import { waitUntilReady } from './waitUntilReady';
 
 const SERVER_DIRECTORY = join(__dirname, '../../server');
-const STARTUP_TIMEOUT_MS = 60_000;
-const POLL_INTERVAL_MS = 50;
 
 export interface GoServerOptions {
   /** Overrides variables of server/dev, such as `HTTP_ADDR`, `INBOX_ADDR` or `CORS_ORIGINS`. */
@@ -23,11 +21,7 @@ export interface GoServerOptions {
 export interface GoServer {
   apiUrl: string;
   inboxUrl: string;
-  inbox: {
-    /** Returns the messages to `email`, newest first. */
-    listMail: (email: string) => Promise<Mail[]>;
-    getSignInMail: (email: string) => Promise<SignInMail>;
-  };
+  inbox: InboxReader;
   /** Stops the process and removes its database and media directory. */
   stop: () => Promise<void>;
 }
@@ -39,28 +33,6 @@ async function findFreeAddresses() {
   const [api, inbox] = listeners.map((listener) => (listener.address() as AddressInfo).port);
   await Promise.all(listeners.map((listener) => once(listener.close(), 'close')));
   return { HTTP_ADDR: `127.0.0.1:${api}`, INBOX_ADDR: `127.0.0.1:${inbox}` };
-}
-
-async function waitUntilReady(apiUrl: string, child: ChildProcess): Promise<void> {
-  const deadlineMs = Date.now() + STARTUP_TIMEOUT_MS;
-  while (Date.now() < deadlineMs) {
-    if (child.exitCode !== null) throw new Error(`server/dev exited with code ${child.exitCode}`);
-    const response = await fetch(`${apiUrl}/readyz`).catch(() => undefined);
-    if (response?.ok) return;
-    await sleep(POLL_INTERVAL_MS);
-  }
-  throw new Error(`${apiUrl}/readyz did not answer 200 within ${STARTUP_TIMEOUT_MS} ms`);
-}
-
-function createInboxReader(inboxUrl: string): GoServer['inbox'] {
-  async function listMail(email: string): Promise<Mail[]> {
-    const response = await fetch(`${inboxUrl}/messages?to=${encodeURIComponent(email)}`);
-    return response.json();
-  }
-  return {
-    listMail,
-    getSignInMail: async (email) => parseSignInMail(await listMail(email), email),
-  };
 }
 
 /** Builds and starts server/dev with a temporary database on the server at `TEST_DATABASE_URL`. */
@@ -95,7 +67,7 @@ export async function startGoServer(options: GoServerOptions = {}): Promise<GoSe
   }
 
   try {
-    await waitUntilReady(apiUrl, child);
+    await waitUntilReady(`${apiUrl}/readyz`, child);
   } catch (error) {
     await stop();
     throw error;
