@@ -1,0 +1,91 @@
+package share
+
+import (
+	"archive/zip"
+	"bytes"
+	"context"
+	"fmt"
+	"io"
+	"regexp"
+	"slices"
+	"strings"
+
+	"github.com/google/uuid"
+
+	"snaglens/server/api"
+	"snaglens/server/internal/apierror"
+	"snaglens/server/internal/share/linkview"
+)
+
+var errDownloadsOff = apierror.NotFound("Downloads are switched off for this link.")
+
+// unsafeFileNameCharacters are those that a common file system refuses or reads as a path.
+var unsafeFileNameCharacters = regexp.MustCompile(`[\p{Cc}\p{Cf}/\\:*?"<>|]+`)
+
+// Download is a file whose content is produced by Write, after its name has been sent.
+type Download struct {
+	FileName string
+	Write    func(output io.Writer) error
+}
+
+// PreparePhotoDownload returns one photo at full size, without its metadata.
+func (s *Service) PreparePhotoDownload(ctx context.Context, link Link, photoID uuid.UUID) (Download, error) {
+	view, rows, err := s.loadDownloadableView(ctx, link)
+	if err != nil {
+		return Download{}, err
+	}
+	index := slices.IndexFunc(rows.photos, func(photo photoRow) bool { return photo.ID == photoID })
+	if index < 0 {
+		return Download{}, errImageNotShown
+	}
+	// The photo is buffered so that a failure is still an error response.
+	var content bytes.Buffer
+	if err := s.media.WriteWithoutMetadata(ctx, link.OrgID, rows.photos[index].BlobKey, &content); err != nil {
+		return Download{}, err
+	}
+	return Download{FileName: formatPhotoFileName(view.Photos[index], index), Write: func(output io.Writer) error {
+		_, err := content.WriteTo(output)
+		return err
+	}}, nil
+}
+
+// PrepareArchive returns a ZIP of every photo, which Write streams one photo at a time.
+func (s *Service) PrepareArchive(ctx context.Context, link Link) (Download, error) {
+	view, rows, err := s.loadDownloadableView(ctx, link)
+	if err != nil {
+		return Download{}, err
+	}
+	writeArchive := func(output io.Writer) error {
+		archive := zip.NewWriter(output)
+		for index, photo := range view.Photos {
+			entry, err := archive.CreateHeader(&zip.FileHeader{Name: formatPhotoFileName(photo, index), Modified: photo.TakenAt})
+			if err != nil {
+				return fmt.Errorf("add photo %s to archive: %w", photo.ID, err)
+			}
+			if err := s.media.WriteWithoutMetadata(ctx, link.OrgID, rows.photos[index].BlobKey, entry); err != nil {
+				return err
+			}
+		}
+		return archive.Close()
+	}
+	return Download{FileName: sanitiseFileName(linkview.FormatScopeName(view) + " photos.zip"), Write: writeArchive}, nil
+}
+
+// loadDownloadableView returns a view without URLs and its rows, whose photos are in the same order.
+func (s *Service) loadDownloadableView(ctx context.Context, link Link) (api.LinkView, linkRows, error) {
+	if !link.AllowDownload {
+		return api.LinkView{}, linkRows{}, errDownloadsOff
+	}
+	rows, err := loadRows(s.db.WithContext(ctx), link)
+	return buildView(link, rows), rows, err
+}
+
+// formatPhotoFileName returns a name such as "Flat 1 002 Bathroom.jpg". The number is the one on the
+// photo's page, and makes the name unique.
+func formatPhotoFileName(photo api.LinkPhoto, index int) string {
+	return sanitiseFileName(fmt.Sprintf("%s %03d %s", photo.GalleryName, index+1, linkview.GetPhotoRoom(photo))) + ".jpg"
+}
+
+func sanitiseFileName(name string) string {
+	return strings.Trim(unsafeFileNameCharacters.ReplaceAllString(name, "-"), ". ")
+}
