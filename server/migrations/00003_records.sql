@@ -3,6 +3,8 @@
 -- Conventions of the synced tables:
 --   * Devices choose ids, so an id is unique only within its organisation. Keys and parent indexes
 --     start with the selective column, which keeps look-ups fast while statistics are stale.
+--   * The predicate of a *_changes index is always true. It hides the index from queries that do not
+--     compare server_changed_at, which could otherwise scan a whole organisation to find one id.
 --   * User ids have no foreign key: user rows are never deleted, so the check would only cost time.
 --   * A deleted row stays as a tombstone. Its content is erased at purge_at, which is then cleared.
 --   * Rows are removed only with their organisation, through the parent foreign keys. Blob foreign
@@ -41,7 +43,7 @@ CREATE TABLE galleries (
     FOREIGN KEY (project_id, org_id) REFERENCES projects ON DELETE CASCADE
 );
 CREATE INDEX galleries_project ON galleries (project_id, org_id);
-CREATE INDEX galleries_changes ON galleries (org_id, server_changed_at);
+CREATE INDEX galleries_changes ON galleries (org_id, server_changed_at) WHERE server_changed_at IS NOT NULL;
 CREATE INDEX galleries_purge ON galleries (purge_at) WHERE purge_at IS NOT NULL;
 
 CREATE TABLE photos (
@@ -67,7 +69,7 @@ CREATE TABLE photos (
 );
 CREATE INDEX photos_gallery ON photos (gallery_id, org_id);
 CREATE INDEX photos_blob ON photos (blob_key);
-CREATE INDEX photos_changes ON photos (org_id, server_changed_at);
+CREATE INDEX photos_changes ON photos (org_id, server_changed_at) WHERE server_changed_at IS NOT NULL;
 CREATE INDEX photos_purge ON photos (purge_at) WHERE purge_at IS NOT NULL;
 
 CREATE TABLE pins (
@@ -93,7 +95,7 @@ CREATE TABLE pins (
     UNIQUE (photo_id, org_id, number),
     UNIQUE (project_id, org_id, snag_number)
 );
-CREATE INDEX pins_changes ON pins (org_id, server_changed_at);
+CREATE INDEX pins_changes ON pins (org_id, server_changed_at) WHERE server_changed_at IS NOT NULL;
 CREATE INDEX pins_purge ON pins (purge_at) WHERE purge_at IS NOT NULL;
 
 CREATE TABLE pin_tasks (
@@ -114,7 +116,7 @@ CREATE TABLE pin_tasks (
     FOREIGN KEY (id, org_id) REFERENCES pins ON DELETE CASCADE,
     CHECK ((trade IS NULL) = (trade_key IS NULL))
 );
-CREATE INDEX pin_tasks_changes ON pin_tasks (org_id, server_changed_at);
+CREATE INDEX pin_tasks_changes ON pin_tasks (org_id, server_changed_at) WHERE server_changed_at IS NOT NULL;
 CREATE INDEX pin_tasks_purge ON pin_tasks (purge_at) WHERE purge_at IS NOT NULL;
 
 CREATE TABLE share_links (
@@ -147,7 +149,7 @@ CREATE TABLE share_links (
 );
 CREATE INDEX share_links_project ON share_links (project_id, org_id);
 CREATE INDEX share_links_gallery ON share_links (gallery_id, org_id);
-CREATE INDEX share_links_changes ON share_links (org_id, server_changed_at);
+CREATE INDEX share_links_changes ON share_links (org_id, server_changed_at) WHERE server_changed_at IS NOT NULL;
 CREATE INDEX share_links_purge ON share_links (purge_at) WHERE purge_at IS NOT NULL;
 
 CREATE TABLE pin_events (
@@ -171,7 +173,7 @@ CREATE TABLE pin_events (
     FOREIGN KEY (pin_id, org_id) REFERENCES pins ON DELETE CASCADE
 );
 CREATE INDEX pin_events_pin ON pin_events (pin_id, org_id, server_changed_at);
-CREATE INDEX pin_events_changes ON pin_events (org_id, server_changed_at);
+CREATE INDEX pin_events_changes ON pin_events (org_id, server_changed_at) WHERE server_changed_at IS NOT NULL;
 CREATE INDEX pin_events_purge ON pin_events (purge_at) WHERE purge_at IS NOT NULL;
 
 CREATE TABLE pin_notes (
@@ -195,7 +197,7 @@ CREATE TABLE pin_notes (
 );
 CREATE INDEX pin_notes_pin ON pin_notes (pin_id, org_id);
 CREATE INDEX pin_notes_link ON pin_notes (share_link_id, created_at) WHERE share_link_id IS NOT NULL;
-CREATE INDEX pin_notes_changes ON pin_notes (org_id, server_changed_at);
+CREATE INDEX pin_notes_changes ON pin_notes (org_id, server_changed_at) WHERE server_changed_at IS NOT NULL;
 CREATE INDEX pin_notes_purge ON pin_notes (purge_at) WHERE purge_at IS NOT NULL;
 
 CREATE TABLE attachments (
@@ -221,7 +223,7 @@ CREATE TABLE attachments (
 CREATE INDEX attachments_pin ON attachments (pin_id, org_id);
 CREATE INDEX attachments_blob ON attachments (blob_key);
 CREATE INDEX attachments_link ON attachments (share_link_id, created_at) WHERE share_link_id IS NOT NULL;
-CREATE INDEX attachments_changes ON attachments (org_id, server_changed_at);
+CREATE INDEX attachments_changes ON attachments (org_id, server_changed_at) WHERE server_changed_at IS NOT NULL;
 CREATE INDEX attachments_purge ON attachments (purge_at) WHERE purge_at IS NOT NULL;
 
 CREATE TABLE strokes (
@@ -240,7 +242,7 @@ CREATE TABLE strokes (
     FOREIGN KEY (photo_id, org_id) REFERENCES photos ON DELETE CASCADE
 );
 CREATE INDEX strokes_photo ON strokes (photo_id, org_id);
-CREATE INDEX strokes_changes ON strokes (org_id, server_changed_at);
+CREATE INDEX strokes_changes ON strokes (org_id, server_changed_at) WHERE server_changed_at IS NOT NULL;
 CREATE INDEX strokes_purge ON strokes (purge_at) WHERE purge_at IS NOT NULL;
 
 CREATE TABLE gallery_comments (
@@ -257,7 +259,7 @@ CREATE TABLE gallery_comments (
     FOREIGN KEY (share_link_id, org_id) REFERENCES share_links ON DELETE CASCADE
 );
 CREATE INDEX gallery_comments_link ON gallery_comments (share_link_id, org_id, created_at);
-CREATE INDEX gallery_comments_changes ON gallery_comments (org_id, server_changed_at);
+CREATE INDEX gallery_comments_changes ON gallery_comments (org_id, server_changed_at) WHERE server_changed_at IS NOT NULL;
 CREATE INDEX gallery_comments_purge ON gallery_comments (purge_at) WHERE purge_at IS NOT NULL;
 
 CREATE TABLE sign_offs (
@@ -293,7 +295,7 @@ CREATE INDEX sign_offs_gallery ON sign_offs (gallery_id, org_id);
 CREATE INDEX sign_offs_link ON sign_offs (share_link_id, received_at) WHERE share_link_id IS NOT NULL;
 CREATE INDEX sign_offs_snapshot ON sign_offs (snapshot_blob_key);
 CREATE INDEX sign_offs_certificate ON sign_offs (certificate_blob_key);
-CREATE INDEX sign_offs_changes ON sign_offs (org_id, server_changed_at);
+CREATE INDEX sign_offs_changes ON sign_offs (org_id, server_changed_at) WHERE server_changed_at IS NOT NULL;
 
 -- Rows expire by age, so this table needs no foreign key, which would cost one check per op.
 CREATE TABLE applied_ops (

@@ -196,7 +196,7 @@ func (b *batch) save() error {
 		return err
 	}
 	err := b.tx.Exec(`INSERT INTO applied_ops (id, org_id, user_id, applied_at) SELECT unnest(?::uuid[]), ?, ?, ?`,
-		uuidArray(b.newAppliedOpIDs), b.tx.OrgID, b.userID, b.tx.Now).Error
+		bindIDs(b.newAppliedOpIDs), b.tx.OrgID, b.userID, b.tx.Now).Error
 	if err != nil {
 		return fmt.Errorf("record applied ops: %w", err)
 	}

@@ -21,6 +21,9 @@ var referenceFields = map[string]api.Entity{
 
 // load reads everything that applying ops requires.
 func (b *batch) load(ops []*op) error {
+	if err := useCachedIndexPlans(b.tx.DB); err != nil {
+		return err
+	}
 	for _, loadStep := range []func([]*op) error{b.loadAppliedOpIDs, b.loadChildren, b.loadRows, b.loadBlobs, b.loadAssignees} {
 		if err := loadStep(ops); err != nil {
 			return err
@@ -30,13 +33,13 @@ func (b *batch) load(ops []*op) error {
 }
 
 func (b *batch) loadAppliedOpIDs(ops []*op) error {
-	opIDs := make(uuidArray, len(ops))
+	opIDs := make([]uuid.UUID, len(ops))
 	for index, o := range ops {
 		opIDs[index] = o.ID
 	}
 	var appliedIDs []uuid.UUID
 	err := b.tx.Model(&model.AppliedOp{}).
-		Where("id = ANY(?) AND org_id = ? AND user_id = ?", opIDs, b.tx.OrgID, b.userID).
+		Where("id = ANY(?) AND org_id = ? AND user_id = ?", bindIDs(opIDs), b.tx.OrgID, b.userID).
 		Pluck("id", &appliedIDs).Error
 	if err != nil {
 		return fmt.Errorf("load applied ops: %w", err)
@@ -105,7 +108,7 @@ func (b *batch) loadBlobs(ops []*op) error {
 		return nil
 	}
 	var blobs []model.Blob
-	if err := b.tx.Where("key IN ? AND org_id = ?", keys, b.tx.OrgID).Find(&blobs).Error; err != nil {
+	if err := b.tx.Where("key = ANY(?) AND org_id = ?", bindArray(keys), b.tx.OrgID).Find(&blobs).Error; err != nil {
 		return fmt.Errorf("load blobs: %w", err)
 	}
 	for _, blob := range blobs {

@@ -130,7 +130,7 @@ func (b *batch) cascadeDeletes() error {
 		statement := fmt.Sprintf(`UPDATE %s SET deleted = true, purge_at = ?%s WHERE %s = ANY(?) AND org_id = ? AND NOT deleted RETURNING id`,
 			step.table, step.otherAssignments, step.parentColumn)
 		var childIDs []uuid.UUID
-		if err := b.tx.Raw(statement, b.getPurgeTime(), uuidArray(parentIDs), b.tx.OrgID).Scan(&childIDs).Error; err != nil {
+		if err := b.tx.Raw(statement, b.getPurgeTime(), bindIDs(parentIDs), b.tx.OrgID).Scan(&childIDs).Error; err != nil {
 			return fmt.Errorf("cascade delete to %s: %w", step.table, err)
 		}
 		if step.entity != "" {

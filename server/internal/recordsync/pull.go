@@ -95,6 +95,9 @@ type pageRange struct {
 }
 
 func (s *Service) fillPage(tx *gorm.DB, page *api.SyncPage, bounds pageRange) error {
+	if err := useCachedIndexPlans(tx); err != nil {
+		return err
+	}
 	var outlines []tableOutline
 	if err := tx.Raw(pageOutlineSQL, bounds.orgID, bounds.since, bounds.limit).Scan(&outlines).Error; err != nil {
 		return fmt.Errorf("outline page: %w", err)

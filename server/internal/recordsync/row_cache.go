@@ -6,14 +6,10 @@ import (
 	"slices"
 
 	"github.com/google/uuid"
-	"gorm.io/gorm/clause"
 
 	"snaglens/server/internal/database"
 	"snaglens/server/internal/model"
 )
-
-// maxRowsPerInsert keeps a statement under PostgreSQL's limit of 65,535 parameters.
-const maxRowsPerInsert = 2000
 
 // row is a pointer to one of the synced models.
 type row interface {
@@ -61,7 +57,7 @@ func (c *rowCache[Row]) loadByColumn(column string, ids []uuid.UUID) ([]row, err
 		return nil, nil
 	}
 	var typedRows []Row
-	err := c.tx.Where(column+" = ANY(?) AND org_id = ?", uuidArray(ids), c.tx.OrgID).Find(&typedRows).Error
+	err := c.tx.Where(column+" = ANY(?) AND org_id = ?", bindIDs(ids), c.tx.OrgID).Find(&typedRows).Error
 	if err != nil {
 		return nil, fmt.Errorf("load %T by %s: %w", typedRows, column, err)
 	}
@@ -107,11 +103,7 @@ func (c *rowCache[Row]) flush() error {
 	if len(c.dirtyRows) == 0 {
 		return nil
 	}
-	db := c.tx.DB
-	if c.hasUpdates {
-		db = db.Clauses(clause.OnConflict{UpdateAll: true})
-	}
-	if err := db.CreateInBatches(c.dirtyRows, maxRowsPerInsert).Error; err != nil {
+	if err := writeRows(c.tx.DB, c.dirtyRows, c.hasUpdates); err != nil {
 		return fmt.Errorf("write %T: %w", c.dirtyRows, err)
 	}
 	clear(c.dirtyIDs)
