@@ -35,8 +35,9 @@ type snagItem struct {
 }
 
 const (
-	tileSizes   = "(min-width: 1024px) 380px, (min-width: 600px) 46vw, 90vw"
-	viewerSizes = "100vw"
+	tileSizes = "(min-width: 1024px) 380px, (min-width: 600px) 46vw, 90vw"
+	// viewerSizes selects the display rendition on every screen, because the viewer zooms.
+	viewerSizes = "1600px"
 )
 
 func buildPhotoItems(view api.LinkView, navigation Navigation) []photoItem {

@@ -1,1 +1,5 @@
-export {};
+import { setUpCommentForms } from './comments.js';
+import { setUpPage } from './common.js';
+
+setUpPage();
+setUpCommentForms();

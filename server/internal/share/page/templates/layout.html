@@ -73,7 +73,7 @@
   <a class="option" href="{{.Navigation.BasePath}}/photos.zip">
     {{template "icon" "archive"}}<span><b>All photos</b> {{formatCount (len .Photos) "photo"}} in a ZIP file</span>
   </a>
-  <a class="option" id="report-link" href="{{.Navigation.BasePath}}/report.pdf">
+  <a class="option" id="report-link" href="{{.Navigation.BasePath}}/report.pdf" data-file-name="{{.ScopeName}} snag report.pdf">
     {{template "icon" "document"}}<span><b>Snag report</b> A PDF of every snag and its photo</span>
   </a>
   <p class="hint" id="report-status" role="status"></p>

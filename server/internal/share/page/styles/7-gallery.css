@@ -1,0 +1,142 @@
+.summary {
+  display: grid;
+  gap: 16px 48px;
+}
+
+.summary h1 {
+  margin-top: 2px;
+}
+
+.summary-progress {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: baseline;
+  justify-content: space-between;
+  gap: 8px;
+}
+
+.toolbar {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 4px 16px;
+  margin: 18px 0 16px;
+}
+
+.toolbar .segments {
+  width: 100%;
+}
+
+#print-button {
+  display: none;
+}
+
+.section-title {
+  margin: 28px 0 12px;
+}
+
+.toolbar + .section-title,
+.comments-tab .section-title {
+  margin-top: 8px;
+}
+
+.tiles {
+  display: grid;
+  grid-template-columns: minmax(0, 1fr);
+  gap: 20px;
+}
+
+.tile {
+  --photo-radius: 16px;
+  --photo-background: var(--surface);
+  --marker-scale: 0.85;
+  scroll-margin-block: 20vh;
+}
+
+.tile > a {
+  display: block;
+  border-radius: var(--photo-radius);
+}
+
+.tile > a:is(:hover, :active) img {
+  filter: brightness(0.94);
+}
+
+.tile-frame {
+  --photo-max-height: 134cqw;
+  display: grid;
+  place-content: center;
+  border-radius: var(--photo-radius);
+  background: var(--surface);
+  container-type: inline-size;
+}
+
+.tile-caption {
+  display: block;
+  margin-top: 10px;
+  font-weight: 600;
+}
+
+.comments-tab {
+  display: grid;
+  grid-template-columns: minmax(0, 1fr);
+  gap: 24px 48px;
+}
+
+#general-thread:not(:has(*)) {
+  display: none;
+}
+
+@media (min-width: 600px) {
+  .summary {
+    grid-template-columns: minmax(0, 1fr) 280px;
+    align-items: end;
+  }
+
+  .summary h1 {
+    font-size: 2.25rem;
+  }
+
+  .toolbar {
+    margin: 24px 0;
+  }
+
+  .toolbar .chips {
+    margin-right: auto;
+  }
+
+  .toolbar .segments {
+    width: auto;
+  }
+
+  #print-button {
+    display: inline-flex;
+  }
+
+  .tiles {
+    grid-template-columns: repeat(2, minmax(0, 1fr));
+    gap: 28px 20px;
+  }
+
+  .tile-frame {
+    --photo-max-height: 75cqw;
+    aspect-ratio: 4 / 3;
+  }
+}
+
+@media (min-width: 1024px) {
+  .tiles {
+    grid-template-columns: repeat(3, minmax(0, 1fr));
+  }
+
+  .comments-tab,
+  .gallery-page .snag-list {
+    display: grid;
+    grid-template-columns: repeat(2, minmax(0, 1fr));
+    column-gap: 48px;
+  }
+
+  .gallery-page .snag-list li {
+    border-top: 1px solid var(--divider);
+  }
+}
