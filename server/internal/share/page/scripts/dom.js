@@ -27,7 +27,8 @@ export function getElement(selector, elementType, root = document) {
  * @returns {T[]}
  */
 export function findElements(selector, elementType, root = document) {
-  return [...root.querySelectorAll(selector)].filter((element) => element instanceof elementType);
+  const elements = [...root.querySelectorAll(selector)];
+  return elements.flatMap((element) => (element instanceof elementType ? [element] : []));
 }
 
 /**
