@@ -18,6 +18,8 @@ import (
 	"snaglens/server/internal/organisation"
 	"snaglens/server/internal/purge"
 	"snaglens/server/internal/recordsync"
+	"snaglens/server/internal/share"
+	"snaglens/server/internal/share/page"
 )
 
 // wireServices constructs every subject's service and registers its background tasks.
@@ -69,6 +71,19 @@ func (a *App) wireServices(options Options) error {
 	}
 	a.Jobs.Schedule(purge.TaskPurgeRecords, jobs.EveryHour, purge.NewService(a.DB, mediaService, options.Now).PurgeExpired)
 
+	links := share.NewService(share.Dependencies{
+		DB:                 a.DB,
+		Writer:             writer,
+		Media:              mediaService,
+		Now:                options.Now,
+		SecretKey:          settings.SecretKey,
+		RequestCertificate: func(context.Context, uuid.UUID, uuid.UUID) {},
+	})
+	linkPages, err := page.NewRenderer()
+	if err != nil {
+		return err
+	}
+
 	activityMails := activitymail.NewService(a.DB, options.Mailer, options.Now)
 	a.Jobs.Schedule(activitymail.TaskSendMails, jobs.EveryMinute, activityMails.SendDueMails)
 
@@ -78,6 +93,8 @@ func (a *App) wireServices(options Options) error {
 		Auth:          authService,
 		Changes:       changes,
 		Health:        health.NewService(a.DB, settings.MediaDir),
+		LinkPages:     linkPages,
+		Links:         links,
 		Media:         mediaService,
 		Organisations: organisations,
 		Sync:          syncService,

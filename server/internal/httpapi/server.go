@@ -14,6 +14,8 @@ import (
 	"snaglens/server/internal/media"
 	"snaglens/server/internal/organisation"
 	"snaglens/server/internal/recordsync"
+	"snaglens/server/internal/share"
+	"snaglens/server/internal/share/page"
 )
 
 // Services holds one field per subject.
@@ -22,6 +24,8 @@ type Services struct {
 	Auth          *auth.Service
 	Changes       *changefeed.Hub
 	Health        *health.Service
+	LinkPages     *page.Renderer
+	Links         *share.Service
 	Media         *media.Service
 	Organisations *organisation.Service
 	Sync          *recordsync.Service
@@ -36,5 +40,6 @@ type server struct {
 
 // registerRoutes adds every route. A route outside the contract is public and is not validated.
 func (s *server) registerRoutes(engine *gin.Engine) {
+	engine.Use(s.resolveLink)
 	registerContractRoutes(engine, s)
 }
