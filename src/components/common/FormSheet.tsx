@@ -58,7 +58,6 @@ export function FormSheet<Values extends FieldValues>({
       errorMessage={submission.errorMessage}
       footer={
         <>
-          {' '}
           <Button
             label={submitLabel}
             variant={isDestructive ? 'danger' : 'primary'}
