@@ -1,0 +1,55 @@
+import { useEffect, useRef, useState } from 'react';
+
+import type { DownloadOptions } from '@/api/download';
+
+import { useDevice } from './useDevice';
+import { useMediaCache } from './useMediaCache';
+
+/** An attachment, a blob such as a report, or an API `route` such as a project's export. */
+export interface SharedFile {
+  fileName: string;
+  mimeType: string;
+  localPath?: string;
+  blobKey?: string;
+  route?: string;
+}
+
+/**
+ * `shareFile` downloads a file if it is not on the phone, then opens the system share sheet, which
+ * can also preview or save it. It rejects on failure, so run it through `useAsyncAction`.
+ */
+export function useShareFile() {
+  const { sharing } = useDevice();
+  const mediaCache = useMediaCache();
+  /** Defined during a download. `fraction` is undefined if the total size is unknown. */
+  const [progress, setProgress] = useState<{ receivedBytes: number; fraction?: number }>();
+  const isMounted = useRef(false);
+
+  useEffect(() => {
+    isMounted.current = true;
+    return () => void (isMounted.current = false);
+  }, []);
+
+  const onProgress: DownloadOptions['onProgress'] = ({ transferredBytes, totalBytes }) =>
+    setProgress({
+      receivedBytes: transferredBytes,
+      fraction: totalBytes > 0 ? transferredBytes / totalBytes : undefined,
+    });
+
+  async function loadFile({ localPath, blobKey, route }: SharedFile): Promise<string> {
+    if (localPath) return localPath;
+    if (blobKey) return mediaCache.load({ blobKey, size: 'original' }, { onProgress });
+    if (route) return mediaCache.loadRoute(route, { onProgress });
+    throw new Error('shareFile needs one of localPath, blobKey and route.');
+  }
+
+  async function shareFile(file: SharedFile): Promise<void> {
+    setProgress({ receivedBytes: 0 });
+    const path = await loadFile(file).finally(() => setProgress(undefined));
+    // A user who has left the screen no longer expects the share sheet.
+    if (!isMounted.current) return;
+    await sharing.shareFile({ path, fileName: file.fileName, mimeType: file.mimeType });
+  }
+
+  return { shareFile, progress };
+}
