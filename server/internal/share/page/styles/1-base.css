@@ -20,9 +20,12 @@
   --warning-text: #7a4e00;
   --warning-surface: #fff2d6;
   --danger: #b3162b;
+  --danger-surface: #fbe7ea;
   --text: #111111;
   --text-secondary: #636369;
   --surface: #f5f5f7;
+  --surface-strong: #eaeaed;
+  --track: #dedee2;
   --viewer-background: #0e0e10;
   --viewer-control: #28282c;
 }
@@ -143,7 +146,6 @@ summary {
   flex: none;
   width: 32px;
   height: 32px;
-  color: var(--accent);
 }
 
 @media (prefers-reduced-motion: reduce) {

@@ -112,8 +112,8 @@
   display: inline-block;
   padding: 2px 8px;
   border-radius: 6px;
-  background: rgb(0 0 0 / 6%);
-  color: #48484d;
+  background: var(--surface-strong);
+  color: var(--text-secondary);
   font-size: 0.8125rem;
   font-weight: 500;
 }
@@ -140,7 +140,7 @@
   overflow: hidden;
   border: 0;
   border-radius: 4px;
-  background: #e2e2e7;
+  background: var(--track);
   appearance: none;
 }
 

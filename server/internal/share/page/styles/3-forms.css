@@ -61,7 +61,7 @@
 .form-error:not(:empty) {
   padding: 12px 16px;
   border-radius: 12px;
-  background: var(--accent-surface);
+  background: var(--danger-surface);
   font-size: 0.875rem;
 }
 
@@ -142,6 +142,6 @@
 }
 
 .signature-pad line {
-  stroke: #c7c7cc;
+  stroke: var(--track);
   stroke-width: 1;
 }

@@ -56,7 +56,7 @@
 {{- end}}
 
 {{define "appIcon" -}}
-<svg class="app-icon" aria-hidden="true"><use href="#app-icon"/></svg>
+<img class="app-icon" src="{{buildAssetURL "icon.svg"}}" alt="">
 {{- end}}
 
 {{define "footer"}}

@@ -45,7 +45,7 @@
       <svg class="pins" id="pins" role="group" aria-label="Pins" data-region>
         {{- range .Photo.Snags}}
         <svg x="{{formatPercentage .X}}" y="{{formatPercentage .Y}}">
-          <a class="pin-link" href="{{.URL}}" data-pin-id="{{.ID}}" aria-label="Pin {{.Number}}, {{formatState .State}}{{with .Title}}: {{.}}{{end}}" aria-current="{{eq .ID $.SelectedPinID}}"><circle cy="-24" r="24"/>{{template "marker" .}}</a>
+          <a class="pin-link" href="{{.URL}}" data-pin-id="{{.ID}}" aria-label="Pin {{.Number}}, {{formatState .State}}{{with .Title}}: {{.}}{{end}}" aria-current="{{eq .ID $.SelectedPinID}}"><circle cy="-27" r="24"/>{{template "marker" .}}</a>
         </svg>
         {{- end}}
       </svg>

@@ -8,11 +8,11 @@
 {{- end}}
 
 {{define "marker" -}}
-<g class="marker marker-{{.State}}"><use href="#pin-{{.State}}"/><text y="-19.5">{{.Number}}</text></g>
+<g class="marker marker-{{.State}}"><use href="#pin-{{.State}}"/><text y="-22">{{.Number}}</text></g>
 {{- end}}
 
 {{define "markerIcon" -}}
-<svg class="marker-icon" viewBox="-20 -46 42 48" role="img" aria-label="Pin {{.Number}}">{{template "marker" .}}</svg>
+<svg class="marker-icon" viewBox="-19 -48 42 49" role="img" aria-label="Pin {{.Number}}">{{template "marker" .}}</svg>
 {{- end}}
 
 {{define "stateTag" -}}

@@ -6,21 +6,16 @@
 {{define "symbols"}}
 <svg class="symbols" aria-hidden="true">
   <defs>
-    <path id="pin-open" d="M0-1C-4-8-15-14-15-25a15 15 0 0 1 30 0C15-14 4-8 0-1Z" stroke="#fff" stroke-width="2.5" stroke-linejoin="round"/>
+    <path id="pin-open" d="M0-1-10.6-15.3a16 16 0 1 1 21.2 0Z" stroke="#fff" stroke-width="2.5" stroke-linejoin="round"/>
     <g id="pin-resolved">
-      <use href="#pin-open"/><circle cx="13" cy="-37" r="7.5" fill="#fff"/>
-      <path d="m9.7-36.8 2.3 2.3 4.3-4.7" fill="none" stroke="currentColor" stroke-width="2" stroke-linecap="round" stroke-linejoin="round"/>
+      <use href="#pin-open"/><circle cx="14" cy="-39.5" r="7.5" fill="#fff"/>
+      <path d="m10.7-39.3 2.3 2.3 4.3-4.7" fill="none" stroke="currentColor" stroke-width="2" stroke-linecap="round" stroke-linejoin="round"/>
     </g>
     <g id="pin-readyToCheck">
-      <use href="#pin-open"/><circle cx="13" cy="-37" r="7.5" fill="#fff"/>
-      <path d="M12.7-41v4.3l3 1.7" fill="none" stroke="currentColor" stroke-width="2" stroke-linecap="round" stroke-linejoin="round"/>
+      <use href="#pin-open"/><circle cx="14" cy="-39.5" r="7.5" fill="#fff"/>
+      <path d="M13.7-43.3v4.3l3 1.7" fill="none" stroke="currentColor" stroke-width="2" stroke-linecap="round" stroke-linejoin="round"/>
     </g>
   </defs>
-  <symbol id="app-icon" viewBox="0 0 32 32">
-    <rect width="32" height="32" rx="8" fill="currentColor"/>
-    <path d="M16 27c-2-3.5-8-7.5-8-13a8 8 0 0 1 16 0c0 5.5-6 9.5-8 13Z" fill="#fff"/>
-    <circle cx="16" cy="14" r="4.2" fill="currentColor"/><circle cx="17.5" cy="12.5" r="1.3" fill="#fff"/>
-  </symbol>
   <symbol id="icon-archive" viewBox="0 0 24 24"><rect width="20" height="5" x="2" y="3" rx="1"/><path d="M4 8v11a2 2 0 0 0 2 2h12a2 2 0 0 0 2-2V8M10 12h4"/></symbol>
   <symbol id="icon-camera" viewBox="0 0 24 24"><path d="M14.5 4h-5L7 7H4a2 2 0 0 0-2 2v9a2 2 0 0 0 2 2h16a2 2 0 0 0 2-2V9a2 2 0 0 0-2-2h-3z"/><circle cx="12" cy="13" r="3"/></symbol>
   <symbol id="icon-check" viewBox="0 0 24 24"><path d="M20 6 9 17l-5-5"/></symbol>
