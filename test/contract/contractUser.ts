@@ -13,7 +13,7 @@ export interface ContractTarget {
   inbox: { getSignInMail: (email: string) => SignInMail | Promise<SignInMail> };
 }
 
-const ONE_PIXEL_PNG = Buffer.from(
+export const ONE_PIXEL_PNG = Buffer.from(
   'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mP8z8DwHwAFBQIAX8jx0gAAAABJRU5ErkJggg==',
   'base64',
 );

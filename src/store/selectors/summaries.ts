@@ -1,4 +1,12 @@
-import type { Photo, ProjectSummary, RecordRef, SignOff, SignOffStatus } from '@/types/records';
+import type {
+  Photo,
+  PinEvent,
+  ProjectSummary,
+  RecordRef,
+  SignOff,
+  SignOffStatus,
+} from '@/types/records';
+import { countOutstanding } from '@/utils/snagState';
 
 import { ROOT_ID, type RecordView } from '../recordView';
 import { listChildren } from './children';
@@ -50,21 +58,35 @@ export function getSignOffStatus(
     .filter(({ projectId, galleryId }) => (galleryId ?? projectId) === scope.id)
     .pop();
   if (!signOff) return undefined;
-  const lastOpenedTime = view.derive(scope.id, 'lastOpenedTime', () =>
-    findLastOpenedTime(view, scope),
+  const version = `${signOff.id}/${signOff.serverChangedAt}`;
+  const hasChanged = view.derive(scope.id, `hasChanged/${version}`, () =>
+    hasChangedSince(view, scope, signOff),
   );
-  const hasChanged = lastOpenedTime > Date.parse(signOff.createdAt);
   return view.intern(scope.id, 'signOffStatus', { signOff, hasChanged });
 }
 
-/** Returns when a snag was last added or reopened. */
-function findLastOpenedTime(view: RecordView, scope: RecordRef<'project' | 'gallery'>): number {
-  return listSnags(view, scope)
-    .flatMap(({ pin }) => [
-      pin,
-      ...view.getChildren('pinEvent', pin.id).filter(({ type }) => type === 'reopened'),
-    ])
-    .reduce((latestTime, { createdAt }) => Math.max(latestTime, Date.parse(createdAt)), 0);
+/**
+ * Times alone miss a snag that another phone added offline before the signature, so the order of
+ * arrival at the server and the signed totals count too.
+ */
+function hasChangedSince(
+  view: RecordView,
+  scope: RecordRef<'project' | 'gallery'>,
+  signOff: SignOff,
+) {
+  const snags = listSnags(view, scope);
+  if (snags.length > signOff.resolvedCount + signOff.outstandingCount) return true;
+  if (countOutstanding(countSnags(view, scope)) > signOff.outstandingCount) return true;
+
+  const signedTime = Date.parse(signOff.createdAt);
+  const isLater = ({ createdAt, serverChangedAt = '' }: PinEvent) =>
+    Date.parse(createdAt) > signedTime ||
+    (signOff.serverChangedAt !== undefined && serverChangedAt > signOff.serverChangedAt);
+  return snags.some(({ id }) =>
+    view
+      .getChildren('pinEvent', id)
+      .some((event) => (event.type === 'created' || event.type === 'reopened') && isLater(event)),
+  );
 }
 
 /** True if `userId` created every photo and pin in `scope`, which lets a member delete it. */
