@@ -5,8 +5,9 @@ import { isDeviceError } from '@/device/deviceError';
 import type { Device, Unsubscribe } from '@/device/types';
 import { coalesceTask, memoiseTask } from '@/sync/async';
 import { Backoff } from '@/sync/backoff';
+import { createMediaCache, type MediaCache } from '@/sync/media/mediaCache';
 import { STORAGE_FULL_NOTICE } from '@/sync/notices';
-import { QueueFiles, type UploadedFileHandler } from '@/sync/queueFiles';
+import { QueueFiles } from '@/sync/queueFiles';
 import { ServerClock } from '@/sync/serverClock';
 import { createAbortableStorage } from '@/sync/storage/abortableStorage';
 import { migrateStorage } from '@/sync/storage/migrations';
@@ -26,8 +27,6 @@ export interface WorkspaceOptions {
   device: Device;
   client: ApiClient;
   userId: string;
-  /** Without it, the file of an applied op is deleted. */
-  onFileUploaded?: UploadedFileHandler;
   /** The phone's clock, in milliseconds. */
   getTime?: () => number;
   pageSize?: number;
@@ -46,6 +45,7 @@ export interface OpenOrganisation {
 export class Workspace {
   readonly userId: string;
   readonly issueActions: IssueActions;
+  readonly mediaCache: MediaCache;
   readonly status = createStore<SyncStatus>(() => ({
     pendingCount: 0,
     issueCount: 0,
@@ -67,18 +67,12 @@ export class Workspace {
   private issues: readonly SyncIssue[] | undefined;
   private triggers: SyncTriggers | undefined;
 
-  constructor({
-    device,
-    client,
-    userId,
-    onFileUploaded,
-    getTime = () => Date.now(),
-    pageSize,
-  }: WorkspaceOptions) {
+  constructor({ device, client, userId, getTime = () => Date.now(), pageSize }: WorkspaceOptions) {
     const notify = (notice: SyncNotice) =>
       this.noticeListeners.forEach((listener) => listener(notice));
     const listOps = () => this.listStores().flatMap(({ queue }) => queue.list());
     this.userId = userId;
+    this.mediaCache = createMediaCache({ device, client, userId });
     this.storage = createAbortableStorage(device.storage, this.storageController.signal);
     this.context = {
       client,
@@ -88,7 +82,7 @@ export class Workspace {
       notify,
       clock: new ServerClock(this.storage, getWorkspaceKeys(userId).clockOffset, getTime),
       backoff: new Backoff(getTime),
-      files: new QueueFiles({ device, userId, listOps, notify, onFileUploaded }),
+      files: new QueueFiles({ device, userId, listOps, notify, mediaCache: this.mediaCache }),
       reportUploadProgress: (recordId, progress) => {
         const { [recordId]: _previous, ...others } = this.uploadProgress.getState();
         const isRunning = progress !== undefined;
@@ -173,7 +167,7 @@ export class Workspace {
     return () => void this.noticeListeners.delete(listener);
   }
 
-  /** Stops, then deletes the user's records, queues and queued files from the phone. */
+  /** Stops, then deletes the user's records, queues and files from the phone. */
   async removeLocalData(): Promise<void> {
     this.stop();
     this.storageController.abort();
@@ -183,6 +177,7 @@ export class Workspace {
     const userKeys = storedKeys.filter((key) => key.startsWith(prefix));
     if (userKeys.length > 0) await storage.multiRemove(userKeys);
     await files.delete(this.context.files.directory);
+    await this.mediaCache.clear();
   }
 
   /** Queues are enumerated from storage, so one survives the loss of its membership. */

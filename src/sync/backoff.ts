@@ -27,7 +27,8 @@ export class Backoff {
   }
 
   isDelayed(op: QueuedOp): boolean {
-    return this.getRemainingMs(this.delaysByOpId.get(op.id)) > 0;
+    if (this.getRemainingMs(this.delaysByOpId.get(op.id)) === 0) this.delaysByOpId.delete(op.id);
+    return this.delaysByOpId.has(op.id);
   }
 
   /** Suspends all requests, as a 429 asks. */
@@ -36,7 +37,8 @@ export class Backoff {
   }
 
   isPaused(): boolean {
-    return this.getRemainingMs(this.pause) > 0;
+    if (this.getRemainingMs(this.pause) === 0) this.pause = undefined;
+    return this.pause !== undefined;
   }
 
   /** Returns the time until the pause or the earliest delay ends, and forgets ended delays. */

@@ -5,12 +5,10 @@ import type { Device } from '@/device/types';
 import type { SyncNotice } from '@/types/sync';
 
 import { memoiseTask } from './async';
+import type { MediaCache } from './media/mediaCache';
 import { STORAGE_FULL_NOTICE } from './notices';
 import type { OpQueue } from './opQueue';
 import type { QueuedOp } from './ops';
-
-/** Takes over the file at `path`, whose record is now on the server, by moving it. */
-export type UploadedFileHandler = (file: { path: string; blobKey: string }) => Promise<void>;
 
 interface QueueFilesOptions {
   device: Device;
@@ -18,7 +16,7 @@ interface QueueFilesOptions {
   /** The ops of all the user's organisations. */
   listOps(): QueuedOp[];
   notify(notice: SyncNotice): void;
-  onFileUploaded?: UploadedFileHandler;
+  mediaCache: Pick<MediaCache, 'adoptFile'>;
 }
 
 /** The files of queued ops. A file is written before its op and deleted after it. */
@@ -61,10 +59,10 @@ export class QueueFiles {
     await this.deleteUnreferenced(removedOps.flatMap((op) => op.file?.path ?? []));
   }
 
-  /** Offers the file of an applied op to the media cache, which can download it if this fails. */
-  async handOver({ file, payload: { blobKey } }: QueuedOp): Promise<void> {
-    if (!file || !blobKey) return;
-    await this.options.onFileUploaded?.({ path: file.path, blobKey }).catch(() => undefined);
+  /** Moves the photo or attachment of an applied op to the media cache, to spare a download. */
+  async handOver({ entity, file, payload: { blobKey } }: QueuedOp): Promise<void> {
+    if (!file || !blobKey || entity === 'signOff') return;
+    await this.options.mediaCache.adoptFile(file.path, blobKey);
   }
 
   /** Starts compressing each raw photo. The upload step repeats a compression that fails here. */

@@ -38,8 +38,8 @@ const PARENT_GETTERS: { [Type in RecordType]: (record: Records[Type]) => RecordR
   signOff: () => undefined,
   project: () => undefined,
   gallery: ({ projectId }) => ({ type: 'project', id: projectId }),
-  shareLink: ({ galleryId, projectId }) =>
-    galleryId ? { type: 'gallery', id: galleryId } : { type: 'project', id: projectId },
+  // Deleting a gallery revokes its links and keeps them.
+  shareLink: ({ projectId }) => ({ type: 'project', id: projectId }),
   galleryComment: ({ shareLinkId }) => ({ type: 'shareLink', id: shareLinkId }),
   photo: ({ galleryId }) => ({ type: 'gallery', id: galleryId }),
   stroke: ({ photoId }) => ({ type: 'photo', id: photoId }),

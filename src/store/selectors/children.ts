@@ -64,13 +64,14 @@ export function listChildren<Type extends RecordType>(
   return view.derive(parentId, type, () => SORTERS[type](view.getChildren(type, parentId)));
 }
 
-/** Returns the links of a project and of its galleries, or of every project. */
+/** Returns the links of a project, or of every project, except those of deleted galleries. */
 export function listShareLinks(view: RecordView, projectId?: string) {
   return view.derive(projectId ?? ROOT_ID, 'allShareLinks', () => {
     const projectIds = projectId ? [projectId] : view.getChildren('project', ROOT_ID).map(getId);
-    const galleryIds = projectIds.flatMap((id) => view.getChildren('gallery', id).map(getId));
-    const parentIds = [...projectIds, ...galleryIds];
-    return sortByCreation(parentIds.flatMap((id) => view.getChildren('shareLink', id)));
+    const links = projectIds.flatMap((id) => view.getChildren('shareLink', id));
+    return sortByCreation(
+      links.filter(({ galleryId }) => !galleryId || view.get('gallery', galleryId)),
+    );
   });
 }
 
