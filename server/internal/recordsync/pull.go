@@ -69,7 +69,8 @@ func (s *Service) Pull(ctx context.Context, userID uuid.UUID, params api.PullCha
 	for _, source := range pullSources {
 		*source.getArray(&page) = []any{}
 	}
-	// All statements must share one snapshot, or a row that changes between two of them is skipped.
+	// All statements share one snapshot. Otherwise a page could hold a gallery's tombstone without the
+	// photo that had moved out of it, and the device would delete that photo's pins.
 	err := s.dependencies.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		var lastChangedAt time.Time
 		err := tx.Raw(`
