@@ -19,7 +19,7 @@ var parentFirstEntities = []api.Entity{
 
 // batch is the unit of work of one push transaction. It loads the rows that its ops refer to,
 // applies the ops to them in memory and saves the changed rows, so the number of statements does
-// not depend on the number of ops.
+// not depend on the number of ops, except in containsOnlyOwnWork.
 type batch struct {
 	tx        *database.OrgTx
 	userID    uuid.UUID
@@ -39,32 +39,32 @@ type batch struct {
 	signOffs    *rowCache[*model.SignOff]
 	caches      map[api.Entity]untypedCache
 
-	hasDeletes       bool
-	blobsByKey       map[string]model.Blob
-	assignableIDs    []uuid.UUID
-	appliedOpIDs     map[uuid.UUID]bool
-	newAppliedOpIDs  []uuid.UUID
-	newSignOffIDs    []uuid.UUID
-	newlyDeletedRows map[api.Entity][]uuid.UUID
+	hasDeletes      bool
+	blobsByKey      map[string]model.Blob
+	assignableIDs   []uuid.UUID
+	appliedOpIDs    map[uuid.UUID]bool
+	newAppliedOpIDs []uuid.UUID
+	newSignOffIDs   []uuid.UUID
+	deletedIDs      map[api.Entity][]uuid.UUID
 }
 
 func newBatch(tx *database.OrgTx, userID uuid.UUID, role api.Role, presenter presenter) *batch {
 	b := &batch{
 		tx: tx, userID: userID, role: role, presenter: presenter,
-		projects:         newRowCache[*model.Project](tx),
-		galleries:        newRowCache[*model.Gallery](tx),
-		photos:           newRowCache[*model.Photo](tx),
-		pins:             newRowCache[*model.Pin](tx),
-		pinTasks:         newRowCache[*model.PinTask](tx),
-		pinEvents:        newRowCache[*model.PinEvent](tx),
-		pinNotes:         newRowCache[*model.PinNote](tx),
-		attachments:      newRowCache[*model.Attachment](tx),
-		strokes:          newRowCache[*model.Stroke](tx),
-		shareLinks:       newRowCache[*model.ShareLink](tx),
-		signOffs:         newRowCache[*model.SignOff](tx),
-		blobsByKey:       map[string]model.Blob{},
-		appliedOpIDs:     map[uuid.UUID]bool{},
-		newlyDeletedRows: map[api.Entity][]uuid.UUID{},
+		projects:     newRowCache[*model.Project](tx),
+		galleries:    newRowCache[*model.Gallery](tx),
+		photos:       newRowCache[*model.Photo](tx),
+		pins:         newRowCache[*model.Pin](tx),
+		pinTasks:     newRowCache[*model.PinTask](tx),
+		pinEvents:    newRowCache[*model.PinEvent](tx),
+		pinNotes:     newRowCache[*model.PinNote](tx),
+		attachments:  newRowCache[*model.Attachment](tx),
+		strokes:      newRowCache[*model.Stroke](tx),
+		shareLinks:   newRowCache[*model.ShareLink](tx),
+		signOffs:     newRowCache[*model.SignOff](tx),
+		blobsByKey:   map[string]model.Blob{},
+		appliedOpIDs: map[uuid.UUID]bool{},
+		deletedIDs:   map[api.Entity][]uuid.UUID{},
 	}
 	b.caches = map[api.Entity]untypedCache{
 		api.EntityProject:    b.projects,

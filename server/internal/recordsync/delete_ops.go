@@ -57,7 +57,7 @@ func (b *batch) deleteRecord(o *op, stored row) error {
 	record := stored.GetRecord()
 	record.Deleted, record.PurgeAt = true, new(b.getPurgeTime())
 	b.caches[o.Entity].publishChange(record.ID)
-	b.newlyDeletedRows[o.Entity] = append(b.newlyDeletedRows[o.Entity], record.ID)
+	b.deletedIDs[o.Entity] = append(b.deletedIDs[o.Entity], record.ID)
 	if o.Entity == api.EntityGallery {
 		b.revokeGalleryLinks(record.ID)
 	}
@@ -66,14 +66,13 @@ func (b *batch) deleteRecord(o *op, stored row) error {
 
 func (b *batch) authoriseDelete(stored row) error {
 	request := policy.Request{Action: policy.DeleteContent, IsArchived: b.isArchived(stored)}
-	var err error
 	switch stored := stored.(type) {
 	case *model.Project:
 		request.Action = policy.ManageProject
 	case *model.Gallery:
-		request.IsOwnWork, err = b.containsOnlyOwnWork("gallery_id", stored.ID)
+		return b.authoriseContainerDelete(request, "gallery_id", stored.ID)
 	case *model.Photo:
-		request.IsOwnWork, err = b.containsOnlyOwnWork("id", stored.ID)
+		return b.authoriseContainerDelete(request, "id", stored.ID)
 	case *model.Pin:
 		request.IsOwnWork = stored.CreatedBy == b.userID
 	case *model.Attachment:
@@ -81,14 +80,24 @@ func (b *batch) authoriseDelete(stored row) error {
 	case *model.Stroke:
 		request.Action, request.IsOwnWork = policy.DeleteStroke, stored.AuthorUserID == b.userID
 	}
-	if err != nil {
+	return b.authorise(request)
+}
+
+// authoriseContainerDelete queries the authors inside a gallery or photo only if the role depends
+// on them.
+func (b *batch) authoriseContainerDelete(request policy.Request, photoColumn string, id uuid.UUID) error {
+	if b.authorise(request) == nil {
+		return nil
+	}
+	var err error
+	if request.IsOwnWork, err = b.containsOnlyOwnWork(photoColumn, id); err != nil {
 		return err
 	}
 	return b.authorise(request)
 }
 
 // containsOnlyOwnWork reports whether the user created every live photo whose photoColumn is id,
-// and every live pin on those photos. It is the only check that costs a statement per op.
+// and every live pin on those photos.
 func (b *batch) containsOnlyOwnWork(photoColumn string, id uuid.UUID) (bool, error) {
 	// An earlier op of the batch may have moved a photo.
 	if err := b.flushRows(); err != nil {
@@ -123,7 +132,7 @@ func (b *batch) revokeGalleryLinks(galleryID uuid.UUID) {
 // serverChangedAt, because devices cascade locally.
 func (b *batch) cascadeDeletes() error {
 	for _, step := range cascadeSteps {
-		parentIDs := b.newlyDeletedRows[step.parent]
+		parentIDs := b.deletedIDs[step.parent]
 		if len(parentIDs) == 0 {
 			continue
 		}
@@ -134,7 +143,7 @@ func (b *batch) cascadeDeletes() error {
 			return fmt.Errorf("cascade delete to %s: %w", step.table, err)
 		}
 		if step.entity != "" {
-			b.newlyDeletedRows[step.entity] = append(b.newlyDeletedRows[step.entity], childIDs...)
+			b.deletedIDs[step.entity] = append(b.deletedIDs[step.entity], childIDs...)
 		}
 	}
 	return nil

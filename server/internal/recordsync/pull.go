@@ -107,7 +107,7 @@ func (s *Service) fillPage(tx *gorm.DB, page *api.SyncPage, bounds pageRange) er
 	rowCount, pageEnd := 0, bounds.since
 	for _, outline := range outlines {
 		source := pullSources[outline.SourceIndex]
-		query := tx.Table(source.table).
+		query := tx.
 			Where("org_id = ? AND server_changed_at > ? AND server_changed_at <= ?", bounds.orgID, bounds.since, outline.LastChangedAt).
 			Order("server_changed_at")
 		records, err := source.read(query, presenter)
@@ -149,8 +149,8 @@ func readMembers(query *gorm.DB, p presenter) ([]any, error) {
 }
 
 func readAndPresent[Row any](query *gorm.DB, present func(Row) any) ([]any, error) {
-	var rows []Row
-	if err := query.Find(&rows).Error; err != nil {
+	rows, err := readRows[Row](query)
+	if err != nil {
 		return nil, err
 	}
 	records := make([]any, len(rows))
