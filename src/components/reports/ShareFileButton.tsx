@@ -1,0 +1,42 @@
+import Share from 'lucide-react-native/icons/share';
+import { useEffect, useEffectEvent } from 'react';
+import { View } from 'react-native';
+
+import { Button, type ButtonProps } from '@/components/common/Button';
+import { Notice } from '@/components/common/Notice';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useShareFile, type SharedFile } from '@/hooks/useShareFile';
+import { formatBytes } from '@/utils/format';
+
+interface ShareFileButtonProps extends Omit<ButtonProps, 'onPress'> {
+  file: SharedFile;
+  /** Runs once without a press. */
+  startsOnMount?: boolean;
+}
+
+/** Downloads `file` and opens the share sheet. It shows the progress, and Retry after a failure. */
+export function ShareFileButton({ file, startsOnMount, label, ...props }: ShareFileButtonProps) {
+  const { shareFile, progress } = useShareFile();
+  const { run, isRunning, errorMessage } = useAsyncAction(() => shareFile(file), {
+    errorDisplay: 'inline',
+  });
+
+  const startSharing = useEffectEvent(run);
+  useEffect(() => {
+    if (startsOnMount) void startSharing();
+  }, [startsOnMount]);
+
+  const idleLabel = errorMessage === undefined ? label : 'Retry';
+  return (
+    <View className="gap-2">
+      {errorMessage !== undefined && <Notice tone="danger" message={errorMessage} />}
+      <Button
+        icon={Share}
+        label={progress ? `Downloading · ${formatBytes(progress.receivedBytes)}` : idleLabel}
+        isLoading={isRunning}
+        onPress={run}
+        {...props}
+      />
+    </View>
+  );
+}
