@@ -1,4 +1,6 @@
+import { useActivity } from './useActivity';
+
 /** The number on the Activity tab's badge. */
 export function useUnreadActivityCount(): number {
-  return 0;
+  return useActivity().unreadCount;
 }
