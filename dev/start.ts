@@ -1,6 +1,6 @@
 import { spawn, spawnSync, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
-import { networkInterfaces } from 'node:os';
+import { homedir, networkInterfaces } from 'node:os';
 import { resolve } from 'node:path';
 
 import { waitUntilReady } from '../test/support/waitUntilReady';
@@ -8,6 +8,8 @@ import { API_PORT, DEV_ADDRESSES, INBOX_PORT, PREVIEW_PORT } from './addresses';
 import { seedDemo } from './demo/seedDemo';
 
 const SERVER_BINARY = resolve('build/dev/server');
+/** Outside the clone, because every clone on this computer shares the default database. */
+const DEFAULT_MEDIA_DIRECTORY = resolve(homedir(), '.snaglens-dev/media');
 
 const { apiUrl, inboxUrl, previewUrl } = DEV_ADDRESSES;
 /** The address at which a phone on the same network reaches the API. */
@@ -51,6 +53,7 @@ async function start(): Promise<void> {
     HTTP_ADDR: `:${API_PORT}`,
     INBOX_ADDR: `127.0.0.1:${INBOX_PORT}`,
     PUBLIC_URL: publicUrl,
+    MEDIA_DIR: process.env.MEDIA_DIR ?? DEFAULT_MEDIA_DIRECTORY,
     CORS_ORIGINS: `${previewUrl},http://127.0.0.1:${PREVIEW_PORT}`,
   });
   await waitUntilReady(`${apiUrl}/readyz`, server);

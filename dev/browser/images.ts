@@ -1,4 +1,4 @@
-import type { CapturedImage, ImageCompressor } from '@/device/captureTypes';
+import type { CapturedImage, ImageCompressor, ImageSize } from '@/device/captureTypes';
 import { DeviceError } from '@/device/deviceError';
 import { getCompressedSize, JPEG_QUALITY } from '@/device/photoSize';
 
@@ -12,25 +12,30 @@ export async function describeImage(blob: Blob): Promise<CapturedImage> {
   return { uri: URL.createObjectURL(blob), ...size };
 }
 
+export async function compressImage(source: Blob): Promise<ImageSize & { jpeg: Blob }> {
+  // createImageBitmap applies the EXIF orientation.
+  const bitmap = await createImageBitmap(source).catch((cause: unknown) => {
+    throw new DeviceError('unreadableImage', 'The browser cannot decode the image.', { cause });
+  });
+  const { width, height } = getCompressedSize(bitmap);
+  const canvas = new OffscreenCanvas(width, height);
+  const context = canvas.getContext('2d');
+  if (!context) throw new Error('The browser has no 2D canvas.');
+  context.fillStyle = 'white';
+  context.fillRect(0, 0, width, height);
+  context.imageSmoothingQuality = 'high';
+  context.drawImage(bitmap, 0, 0, width, height);
+  bitmap.close();
+  const jpeg = await canvas.convertToBlob({ type: 'image/jpeg', quality: JPEG_QUALITY });
+  return { jpeg, width, height };
+}
+
 export function createBrowserImageCompressor(blobs: BlobStore): ImageCompressor {
   return {
     async compress(sourcePath, targetPath) {
-      // createImageBitmap applies the EXIF orientation.
-      const bitmap = await createImageBitmap(blobs.read(sourcePath)).catch((cause: unknown) => {
-        throw new DeviceError('unreadableImage', `Cannot decode ${sourcePath}.`, { cause });
-      });
-      const { width, height } = getCompressedSize(bitmap);
-      const canvas = new OffscreenCanvas(width, height);
-      const context = canvas.getContext('2d');
-      if (!context) throw new Error('The browser has no 2D canvas.');
-      context.fillStyle = 'white';
-      context.fillRect(0, 0, width, height);
-      context.imageSmoothingQuality = 'high';
-      context.drawImage(bitmap, 0, 0, width, height);
-      bitmap.close();
-      const jpeg = await canvas.convertToBlob({ type: 'image/jpeg', quality: JPEG_QUALITY });
+      const { jpeg, ...size } = await compressImage(blobs.read(sourcePath));
       await blobs.write(targetPath, jpeg);
-      return { width, height };
+      return size;
     },
   };
 }

@@ -1,12 +1,12 @@
 import { parse as readExif } from 'exifr';
 
 import { colors, radii } from '@/constants/theme';
-import type { DatePickerProps, PickedPhoto, Pickers } from '@/device/captureTypes';
+import type { DatePickerProps, PickedFile, PickedPhoto, Pickers } from '@/device/captureTypes';
 import { DeviceError } from '@/device/deviceError';
 import { parseExifMetadata, type ExifTags } from '@/device/exifMetadata';
 
 import { camera, takeShot } from './camera';
-import { describeImage } from './images';
+import { compressImage, describeImage } from './images';
 
 function chooseFiles(options: { accept?: string; multiple?: boolean }): Promise<File[]> {
   return new Promise((resolve) => {
@@ -26,6 +26,15 @@ async function describePhoto(file: File): Promise<PickedPhoto> {
     ...(await describeImage(file)),
     ...parseExifMetadata({ ...tags, GPSLatitude: tags?.latitude, GPSLongitude: tags?.longitude }),
   };
+}
+
+function describeFile(blob: Blob, fileName: string): PickedFile {
+  const mimeType = blob.type || 'application/octet-stream';
+  return { uri: URL.createObjectURL(blob), fileName, mimeType, sizeBytes: blob.size };
+}
+
+async function convertToJpegFile(image: Blob): Promise<PickedFile> {
+  return describeFile((await compressImage(image)).jpeg, 'Photo.jpg');
 }
 
 function DatePicker({ value, minimumDate, onChange }: DatePickerProps) {
@@ -50,19 +59,15 @@ export const pickers: Pickers = {
     if ((await camera.requestPermission()) !== 'granted') {
       throw new DeviceError('permissionDenied', 'The camera permission is denied.');
     }
-    const shot = await takeShot();
-    const file = { fileName: 'Photo.jpg', mimeType: shot.type, sizeBytes: shot.size };
-    return { ...(await describeImage(shot)), ...file };
+    return convertToJpegFile(await takeShot());
+  },
+  async pickImageFile() {
+    const [file] = await chooseFiles({ accept: 'image/*' });
+    return file ? convertToJpegFile(file) : null;
   },
   async pickDocument() {
     const [file] = await chooseFiles({});
-    if (!file) return null;
-    return {
-      uri: URL.createObjectURL(file),
-      fileName: file.name,
-      mimeType: file.type || 'application/octet-stream',
-      sizeBytes: file.size,
-    };
+    return file ? describeFile(file, file.name) : null;
   },
   DatePicker,
 };

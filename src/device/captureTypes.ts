@@ -68,8 +68,10 @@ export interface Camera {
 /** System pickers. Cancelling resolves with null or an empty list. */
 export interface Pickers {
   pickPhotos(options?: { limit?: number }): Promise<PickedPhoto[]>;
-  /** Opens the system camera for one shot. Rejects with `permissionDenied`. */
-  takePhoto(): Promise<(PickedFile & ImageSize) | null>;
+  /** Picks one library photo as a compressed JPEG. Rejects with `unreadableImage`. */
+  pickImageFile(): Promise<PickedFile | null>;
+  /** Takes one compressed JPEG with the system camera. Rejects with `permissionDenied`. */
+  takePhoto(): Promise<PickedFile | null>;
   pickDocument(): Promise<PickedFile | null>;
   /** Render `DatePicker` to ask for a date, and unmount it in either callback. */
   DatePicker: ComponentType<DatePickerProps>;

@@ -2,13 +2,12 @@ import { useStore } from 'zustand';
 
 import { listProjectBlobKeys } from '@/store/selectors/projectMedia';
 
-import { useMediaCache } from './useMediaCache';
 import { useCurrentOrganisation } from './useWorkspace';
 
 /** "Keep on this phone" for a project. `useMediaDownloads` does the downloading. */
 export function useKeepOnPhone(projectId: string) {
-  const { store, orgId } = useCurrentOrganisation();
-  const mediaCache = useMediaCache();
+  const { workspace, store, orgId } = useCurrentOrganisation();
+  const { mediaCache } = workspace;
   const { keptProjects } = mediaCache;
   const blobKeys = useStore(keptProjects.store, (projects) => projects[projectId]?.blobKeys);
   const storedCount = useStore(

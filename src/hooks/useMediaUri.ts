@@ -7,7 +7,7 @@ import type { MediaSize } from '@/sync/media/fileIndex';
 import type { MediaCache } from '@/sync/media/mediaCache';
 
 import { useDevice } from './useDevice';
-import { useMediaCache } from './useMediaCache';
+import { useWorkspace } from './useWorkspace';
 
 export type { MediaSize };
 
@@ -37,7 +37,7 @@ function findBestSize(cache: MediaCache, blobKey: string | undefined, size: Medi
  */
 export function useMediaUri({ blobKey, localUri }: MediaSource, size: MediaSize) {
   const { files } = useDevice();
-  const mediaCache = useMediaCache();
+  const { mediaCache } = useWorkspace();
   const cachedSize = useStore(mediaCache.store, () => findBestSize(mediaCache, blobKey, size));
   const isSufficient = cachedSize === size || (size === 'display' && cachedSize === 'original');
   const needsDownload = !!blobKey && !localUri && !isSufficient;

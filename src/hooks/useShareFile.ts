@@ -3,7 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 import type { DownloadOptions } from '@/api/download';
 
 import { useDevice } from './useDevice';
-import { useMediaCache } from './useMediaCache';
+import { useWorkspace } from './useWorkspace';
 
 /** An attachment, a blob such as a report, or an API `route` such as a project's export. */
 export interface SharedFile {
@@ -20,7 +20,7 @@ export interface SharedFile {
  */
 export function useShareFile() {
   const { sharing } = useDevice();
-  const mediaCache = useMediaCache();
+  const { mediaCache } = useWorkspace();
   /** Defined during a download. `fraction` is undefined if the total size is unknown. */
   const [progress, setProgress] = useState<{ receivedBytes: number; fraction?: number }>();
   const isMounted = useRef(false);

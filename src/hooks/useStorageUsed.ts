@@ -2,14 +2,12 @@ import { useQuery } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 
 import { useDevice } from './useDevice';
-import { useMediaCache } from './useMediaCache';
 import { useWorkspace } from './useWorkspace';
 
 /** The bytes that the user's photos and files take on this phone. */
 export function useStorageUsed(): number {
   const { files } = useDevice();
-  const mediaCache = useMediaCache();
-  const { status, userId } = useWorkspace();
+  const { mediaCache, status, userId } = useWorkspace();
   const downloadedBytes = useStore(mediaCache.store, ({ totalBytes }) => totalBytes);
   const queuedCount = useStore(status, ({ pendingCount, issueCount }) => pendingCount + issueCount);
   const { data: unsentBytes = 0 } = useQuery({

@@ -75,6 +75,12 @@ export function createFakeCapture(
     return controls.cameraPermission;
   }
 
+  function createJpegFile(): PickedFile {
+    const bytes = Buffer.from('compressed photo');
+    const { uri } = controls.createPhoto({ bytes });
+    return { uri, fileName: 'Photo.jpg', mimeType: 'image/jpeg', sizeBytes: bytes.length };
+  }
+
   function setPreview(preview: CaptureControls['preview']) {
     controls.preview = preview;
   }
@@ -101,14 +107,12 @@ export function createFakeCapture(
     camera: { getPermission: async () => controls.cameraPermission, requestPermission, Preview },
     pickers: {
       pickPhotos: async (options) => controls.pickedPhotos.slice(0, options?.limit),
+      pickImageFile: async () => (controls.pickedPhotos[0] ? createJpegFile() : null),
       async takePhoto() {
         if ((await requestPermission()) !== 'granted') {
           throw new DeviceError('permissionDenied', 'The camera permission is denied.');
         }
-        const bytes = Buffer.from('camera shot');
-        const { uri, width, height } = controls.createPhoto({ bytes });
-        const file = { fileName: 'Photo.jpg', mimeType: 'image/jpeg', sizeBytes: bytes.length };
-        return { uri, width, height, ...file };
+        return createJpegFile();
       },
       pickDocument: async () => controls.pickedDocument,
       DatePicker,

@@ -10,12 +10,14 @@ import { createCacheFile, simulateFullDisk } from '../../../test/native/expoFile
 import type { CameraHandle, Coordinates } from '../captureTypes';
 import { camera } from './camera';
 import { DatePicker } from './DatePicker';
+import { createCompressedCopy } from './imageCompressor';
 import { location } from './location';
 import { pickers } from './pickers';
 
 jest.mock('expo-document-picker');
 jest.mock('expo-image-picker');
 jest.mock('expo-location');
+jest.mock('./imageCompressor', () => ({ createCompressedCopy: jest.fn() }));
 jest.mock('@react-native-community/datetimepicker', () => () => null);
 
 const { GRANTED, DENIED, UNDETERMINED } = ImagePicker.PermissionStatus;
@@ -96,6 +98,18 @@ describe('the pickers', () => {
       { ...image, takenAt: null, coordinates: { lat: 51.5, lng: -0.1 } },
       { ...image, takenAt: null, coordinates: null },
     ]);
+  });
+
+  it('describes the JPEG that an attached HEIC photo is converted to', async () => {
+    const size = { width: 4, height: 3 };
+    const { uri } = createCacheFile('converted.jpg', '1234');
+    const assets = [{ ...size, uri: 'file:///a.heic', mimeType: 'image/heic', fileSize: 9 }];
+    jest.mocked(ImagePicker.launchImageLibraryAsync).mockResolvedValue({ canceled: false, assets });
+    jest.mocked(createCompressedCopy).mockResolvedValue({ ...size, uri });
+
+    const file = await pickers.pickImageFile();
+
+    expect(file).toEqual({ uri, fileName: 'Photo.jpg', mimeType: 'image/jpeg', sizeBytes: 4 });
   });
 
   it('returns nothing when the user cancels', async () => {

@@ -1,7 +1,7 @@
 import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
 
-import type { ImageCompressor } from '../captureTypes';
+import type { CapturedImage, ImageCompressor } from '../captureTypes';
 import { DeviceError } from '../deviceError';
 import { getCompressedSize, JPEG_QUALITY } from '../photoSize';
 import { detectFullStorage, prepareTargetFile, resolveExistingFile } from './fileAccess';
@@ -23,20 +23,22 @@ async function renderScaledImage(uri: string): Promise<ImageRef> {
   }
 }
 
+/** Writes a compressed copy of the image at `sourceUri` into the cache directory. */
+export async function createCompressedCopy(sourceUri: string): Promise<CapturedImage> {
+  const image = await renderScaledImage(sourceUri);
+  try {
+    return await detectFullStorage(() =>
+      image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY }),
+    );
+  } finally {
+    image.release();
+  }
+}
+
 export const imageCompressor: ImageCompressor = {
   async compress(sourcePath, targetPath) {
-    const image = await renderScaledImage(resolveExistingFile(sourcePath).uri);
-    try {
-      return await detectFullStorage(async () => {
-        const { uri, width, height } = await image.saveAsync({
-          format: SaveFormat.JPEG,
-          compress: JPEG_QUALITY,
-        });
-        await new File(uri).move(prepareTargetFile(targetPath), { overwrite: true });
-        return { width, height };
-      });
-    } finally {
-      image.release();
-    }
+    const { uri, width, height } = await createCompressedCopy(resolveExistingFile(sourcePath).uri);
+    await new File(uri).move(prepareTargetFile(targetPath), { overwrite: true });
+    return { width, height };
   },
 };

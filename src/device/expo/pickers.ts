@@ -5,32 +5,44 @@ import {
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
   UIImagePickerPreferredAssetRepresentationMode,
+  type ImagePickerAsset,
 } from 'expo-image-picker';
 
-import type { Pickers } from '../captureTypes';
+import type { PickedFile, Pickers } from '../captureTypes';
 import { DeviceError } from '../deviceError';
 import { parseExifMetadata } from '../exifMetadata';
-import { JPEG_QUALITY } from '../photoSize';
 import { DatePicker } from './DatePicker';
 import { detectFullStorage } from './fileAccess';
+import { createCompressedCopy } from './imageCompressor';
+
+/** The system photo picker runs outside the app and needs no permission. */
+async function pickLibraryAssets(limit?: number): Promise<ImagePickerAsset[]> {
+  const { assets } = await detectFullStorage(() =>
+    launchImageLibraryAsync({
+      mediaTypes: 'images',
+      allowsMultipleSelection: limit !== 1,
+      selectionLimit: limit ?? 0,
+      orderedSelection: true,
+      exif: true,
+      // These two make the picker copy each file without re-encoding it.
+      quality: 1,
+      preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Current,
+    }),
+  );
+  return assets ?? [];
+}
+
+/** An asset can be HEIC, which neither the server nor older phones can show. */
+async function convertToJpegFile(asset: ImagePickerAsset | undefined): Promise<PickedFile | null> {
+  if (!asset) return null;
+  const { uri } = await createCompressedCopy(asset.uri);
+  return { uri, fileName: 'Photo.jpg', mimeType: 'image/jpeg', sizeBytes: new File(uri).size };
+}
 
 /** Each picker copies the chosen files into the cache directory, so it fails on a full disk. */
 export const pickers: Pickers = {
-  // The system photo picker runs outside the app and needs no permission.
   async pickPhotos({ limit } = {}) {
-    const { assets } = await detectFullStorage(() =>
-      launchImageLibraryAsync({
-        mediaTypes: 'images',
-        allowsMultipleSelection: limit !== 1,
-        selectionLimit: limit ?? 0,
-        orderedSelection: true,
-        exif: true,
-        // These two make the picker copy each file without re-encoding it.
-        quality: 1,
-        preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Current,
-      }),
-    );
-    return (assets ?? []).map(({ uri, width, height, exif }) => ({
+    return (await pickLibraryAssets(limit)).map(({ uri, width, height, exif }) => ({
       uri,
       width,
       height,
@@ -38,17 +50,13 @@ export const pickers: Pickers = {
     }));
   },
 
+  pickImageFile: async () => convertToJpegFile((await pickLibraryAssets(1))[0]),
+
   async takePhoto() {
     const { granted } = await requestCameraPermissionsAsync();
     if (!granted) throw new DeviceError('permissionDenied', 'The camera permission is denied.');
-    const { assets } = await detectFullStorage(() =>
-      launchCameraAsync({ mediaTypes: 'images', quality: JPEG_QUALITY }),
-    );
-    if (!assets?.[0]) return null;
-    const { uri, width, height } = assets[0];
-    // On Android the asset's `fileSize` is that of the file before compression.
-    const sizeBytes = new File(uri).size;
-    return { uri, width, height, sizeBytes, fileName: 'Photo.jpg', mimeType: 'image/jpeg' };
+    const { assets } = await detectFullStorage(() => launchCameraAsync({ mediaTypes: 'images' }));
+    return convertToJpegFile(assets?.[0]);
   },
 
   async pickDocument() {
