@@ -15,3 +15,8 @@ export async function pressButtons(page: Page, ...names: (string | RegExp)[]) {
 export function fillField(page: Page, label: string, text: string) {
   return getControl(page, label, 'textbox').fill(text);
 }
+
+/** Opens the gallery "Flat 1" of the project "Kingfisher Wharf" from Projects. */
+export function openFirstFlat(page: Page) {
+  return pressButtons(page, /^Kingfisher Wharf/, /^Flat 1 /);
+}
