@@ -18,7 +18,7 @@ export type Zoom = {
   x: number;
   y: number;
   scale: number;
-}
+};
 
 /** The screen area that shows the image, and the image's size in it at scale 1. */
 export interface CanvasLayout {

@@ -1,10 +1,123 @@
-import { Header } from '@/components/common/Header';
-import { Screen } from '@/components/common/Screen';
+import Share from 'lucide-react-native/icons/share';
+import { useCallback, useState } from 'react';
+import { View } from 'react-native';
 
-export function GalleryScreen() {
+import { BottomBar } from '@/components/common/BottomBar';
+import { Button } from '@/components/common/Button';
+import { Chip } from '@/components/common/Chip';
+import { DeletedScreen } from '@/components/common/DeletedScreen';
+import { Header } from '@/components/common/Header';
+import { IconButton } from '@/components/common/IconButton';
+import { Screen } from '@/components/common/Screen';
+import { Text } from '@/components/common/Text';
+import { AddPhotosBar } from '@/components/gallery/AddPhotosBar';
+import { EmptyGallery } from '@/components/gallery/EmptyGallery';
+import { GalleryMenu } from '@/components/gallery/GalleryMenu';
+import { PhotoGrid } from '@/components/gallery/PhotoGrid';
+import { SelectionBar } from '@/components/gallery/SelectionBar';
+import { SyncBanner } from '@/components/sync/SyncBanner';
+import { useGalleryPhotos } from '@/hooks/useGalleryPhotos';
+import { usePermissions } from '@/hooks/usePermissions';
+import { usePhotoSelection } from '@/hooks/usePhotoSelection';
+import { useRecord } from '@/hooks/useRecords';
+import type { RootScreenProps } from '@/navigation/types';
+import { describeReadOnly } from '@/utils/readOnlyText';
+
+export function GalleryScreen({ navigation, route }: RootScreenProps<'Gallery'>) {
+  const { galleryId } = route.params;
+  const gallery = useRecord('gallery', galleryId);
+  const project = useRecord('project', gallery?.projectId);
+  const permissions = usePermissions({ type: 'gallery', id: galleryId });
+  const { photos, photosWithOpenPins } = useGalleryPhotos(galleryId);
+  const [isFiltered, setIsFiltered] = useState(false);
+  const shownPhotos = isFiltered ? photosWithOpenPins : photos;
+  const selection = usePhotoSelection(shownPhotos, permissions.canEdit && gallery !== undefined);
+  const { selectedIds } = selection;
+  const showAll = () => setIsFiltered(false);
+  const openPhoto = useCallback(
+    (photoId: string) => navigation.navigate('PhotoViewer', { photoId }),
+    [navigation],
+  );
+
+  if (!gallery || !project) {
+    return <DeletedScreen title="This gallery was deleted" message="Its photos went with it." />;
+  }
+
   return (
     <Screen>
-      <Header title="Gallery" />
+      {selectedIds ? (
+        <Header
+          title={`${selectedIds.length} selected`}
+          subtitle={gallery.name}
+          onBack={selection.stop}
+          actions={
+            <Button label="Select all" variant="link" size="small" onPress={selection.selectAll} />
+          }
+        />
+      ) : (
+        <Header
+          title={gallery.name}
+          subtitle={project.name}
+          actions={
+            <>
+              <IconButton
+                icon={Share}
+                label="Share"
+                onPress={() =>
+                  navigation.navigate('ShareLinks', { projectId: project.id, galleryId })
+                }
+              />
+              <GalleryMenu
+                gallery={gallery}
+                hasPhotos={photos.length > 0}
+                onSelectPhotos={selection.start}
+              />
+            </>
+          }
+        />
+      )}
+      <View className="flex-row flex-wrap items-center gap-x-2 px-page pb-1">
+        {photos.length > 0 && (
+          <>
+            <Chip label={`All ${photos.length}`} isSelected={!isFiltered} onPress={showAll} />
+            <Chip
+              label={`Open pins only ${photosWithOpenPins.length}`}
+              isSelected={isFiltered}
+              onPress={() => setIsFiltered(true)}
+            />
+          </>
+        )}
+        <View className="grow items-end">
+          <SyncBanner />
+        </View>
+      </View>
+      {shownPhotos.length > 0 ? (
+        <PhotoGrid
+          photos={shownPhotos}
+          selectedIds={selectedIds}
+          onPress={selectedIds ? selection.toggle : openPhoto}
+          onLongPress={permissions.canEdit ? selection.toggle : undefined}
+        />
+      ) : (
+        <EmptyGallery
+          isFiltered={photos.length > 0}
+          canEdit={permissions.canEdit}
+          onShowAll={showAll}
+        />
+      )}
+      {selectedIds && (
+        <SelectionBar gallery={gallery} photoIds={selectedIds} onDone={selection.stop} />
+      )}
+      {!selectedIds && permissions.canEdit && (
+        <AddPhotosBar galleryId={galleryId} onStart={showAll} />
+      )}
+      {!permissions.canEdit && (
+        <BottomBar>
+          <Text variant="caption" className="flex-1 text-center">
+            {describeReadOnly(permissions)}
+          </Text>
+        </BottomBar>
+      )}
     </Screen>
   );
 }

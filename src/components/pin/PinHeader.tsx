@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { PinMarker } from '@/components/common/PinMarker';
+import { Tag } from '@/components/common/Tag';
+import { Text } from '@/components/common/Text';
+import type { Snag } from '@/types/records';
+import { joinDetails } from '@/utils/format';
+import { formatSnagReference } from '@/utils/snagState';
+
+const STATE_TAGS = {
+  open: { label: 'Open', tone: 'accent' },
+  readyToCheck: { label: 'Open · Ready to check', tone: 'warning' },
+  resolved: { label: 'Resolved', tone: 'success' },
+} as const;
+
+/** The top row of a pin's sheet. `children` are the buttons at its right edge. */
+export function PinHeader({ snag, children }: { snag: Snag; children: ReactNode }) {
+  return (
+    <View className="-ml-1.5 flex-row items-center gap-2">
+      <PinMarker number={snag.pin.number} state={snag.state} />
+      <View className="flex-1 items-start gap-0.5">
+        <Text variant="caption">
+          {joinDetails(`Pin ${snag.pin.number}`, formatSnagReference(snag.pin))}
+        </Text>
+        <Tag {...STATE_TAGS[snag.state]} />
+      </View>
+      {children}
+    </View>
+  );
+}
