@@ -127,7 +127,10 @@ export class Workspace {
     if (this.context.signal.aborted) return;
     this.status.setState({ isSyncing: true });
     const outcome = await this.runCycle().catch((error: unknown): CycleOutcome => {
-      if (isDeviceError(error, 'storageFull')) this.context.notify(STORAGE_FULL_NOTICE);
+      const isFirstFailure = !this.status.getState().hasError;
+      if (isFirstFailure && isDeviceError(error, 'storageFull')) {
+        this.context.notify(STORAGE_FULL_NOTICE);
+      }
       return 'failed';
     });
     this.status.setState({

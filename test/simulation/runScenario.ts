@@ -97,7 +97,8 @@ class Simulation {
       if (!member.isMember) await this.toggleMembership(member);
     }
     for (const phone of phones) {
-      phone.clockSkewMs += LONGEST_BACKOFF_MS;
+      // This is later than any back-off that a scenario can start.
+      phone.clockSkewMs = 3 * DAY_MS;
       await phone.sync();
       // An op that is not rejected is still shown, so the phones agree only after its retry.
       while (phone.issues.some((issue) => !issue.isRejected)) {

@@ -1,6 +1,6 @@
 import { awaitsUpload, selectWithDependants } from '@/sync/ops';
 
-import { explainFailure, type OpWriter } from './opWriter';
+import type { OpWriter } from './opWriter';
 
 /**
  * Deletes photos or attachments. One whose file was not uploaded yet never reaches the server:
@@ -15,9 +15,8 @@ export async function deleteWithFile(
   const { queue } = writer.store;
   const deletedIds = new Set(ids);
   // In sequence order the delete op goes last, so a crash cannot bring the record back.
-  await explainFailure(() =>
-    writer.context.files.removeOps(queue, () =>
-      selectWithDependants(queue.list(), (op) => awaitsUpload(op) && deletedIds.has(op.entityId)),
-    ),
-  );
+  const selectCancelledOps = () =>
+    selectWithDependants(queue.list(), (op) => awaitsUpload(op) && deletedIds.has(op.entityId));
+  // If this write fails, the queued delete still takes effect on the server.
+  await writer.context.files.removeOps(queue, selectCancelledOps).catch(() => undefined);
 }
