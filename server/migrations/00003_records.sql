@@ -1,10 +1,10 @@
 -- +goose Up
 
 -- Conventions of the synced tables:
---   * Devices choose ids, so an id is unique only within its organisation. Keys and parent indexes
---     start with the selective column, which keeps look-ups fast while statistics are stale.
---   * The predicate of a *_changes index is always true. It hides the index from queries that do not
---     compare server_changed_at, which could otherwise scan a whole organisation to find one id.
+--   * Devices choose ids, so an id is unique only within its organisation.
+--   * With stale statistics, PostgreSQL may find one id by scanning any index that has org_id. So
+--     parent indexes omit org_id or hold it as an expression, and the always-true predicate of a
+--     *_changes index hides it from queries that do not compare server_changed_at.
 --   * User ids have no foreign key: user rows are never deleted, so the check would only cost time.
 --   * A deleted row stays as a tombstone. Its content is erased at purge_at, which is then cleared.
 --   * Rows are removed only with their organisation, through the parent foreign keys. Blob foreign
@@ -42,7 +42,7 @@ CREATE TABLE galleries (
     PRIMARY KEY (id, org_id),
     FOREIGN KEY (project_id, org_id) REFERENCES projects ON DELETE CASCADE
 );
-CREATE INDEX galleries_project ON galleries (project_id, org_id);
+CREATE INDEX galleries_project ON galleries (project_id);
 CREATE INDEX galleries_changes ON galleries (org_id, server_changed_at) WHERE server_changed_at IS NOT NULL;
 CREATE INDEX galleries_purge ON galleries (purge_at) WHERE purge_at IS NOT NULL;
 
@@ -67,7 +67,7 @@ CREATE TABLE photos (
     FOREIGN KEY (gallery_id, org_id) REFERENCES galleries ON DELETE CASCADE,
     CHECK (deleted OR blob_key IS NOT NULL)
 );
-CREATE INDEX photos_gallery ON photos (gallery_id, org_id);
+CREATE INDEX photos_gallery ON photos (gallery_id);
 CREATE INDEX photos_blob ON photos (blob_key);
 CREATE INDEX photos_changes ON photos (org_id, server_changed_at) WHERE server_changed_at IS NOT NULL;
 CREATE INDEX photos_purge ON photos (purge_at) WHERE purge_at IS NOT NULL;
@@ -91,10 +91,10 @@ CREATE TABLE pins (
     purge_at          timestamptz,
     server_changed_at timestamptz NOT NULL,
     PRIMARY KEY (id, org_id),
-    FOREIGN KEY (photo_id, org_id) REFERENCES photos ON DELETE CASCADE,
-    UNIQUE (photo_id, org_id, number),
-    UNIQUE (project_id, org_id, snag_number)
+    FOREIGN KEY (photo_id, org_id) REFERENCES photos ON DELETE CASCADE
 );
+CREATE UNIQUE INDEX pins_photo ON pins (photo_id, number, (org_id::text));
+CREATE UNIQUE INDEX pins_project ON pins (project_id, snag_number, (org_id::text));
 CREATE INDEX pins_changes ON pins (org_id, server_changed_at) WHERE server_changed_at IS NOT NULL;
 CREATE INDEX pins_purge ON pins (purge_at) WHERE purge_at IS NOT NULL;
 
@@ -147,8 +147,8 @@ CREATE TABLE share_links (
     CHECK ((trade IS NULL) = (trade_key IS NULL)),
     CHECK (revoked OR NOT deleted)
 );
-CREATE INDEX share_links_project ON share_links (project_id, org_id);
-CREATE INDEX share_links_gallery ON share_links (gallery_id, org_id);
+CREATE INDEX share_links_project ON share_links (project_id);
+CREATE INDEX share_links_gallery ON share_links (gallery_id);
 CREATE INDEX share_links_changes ON share_links (org_id, server_changed_at) WHERE server_changed_at IS NOT NULL;
 CREATE INDEX share_links_purge ON share_links (purge_at) WHERE purge_at IS NOT NULL;
 
@@ -172,7 +172,7 @@ CREATE TABLE pin_events (
     PRIMARY KEY (id, org_id),
     FOREIGN KEY (pin_id, org_id) REFERENCES pins ON DELETE CASCADE
 );
-CREATE INDEX pin_events_pin ON pin_events (pin_id, org_id, server_changed_at);
+CREATE INDEX pin_events_pin ON pin_events (pin_id, server_changed_at);
 CREATE INDEX pin_events_changes ON pin_events (org_id, server_changed_at) WHERE server_changed_at IS NOT NULL;
 CREATE INDEX pin_events_purge ON pin_events (purge_at) WHERE purge_at IS NOT NULL;
 
@@ -195,7 +195,7 @@ CREATE TABLE pin_notes (
     PRIMARY KEY (id, org_id),
     FOREIGN KEY (pin_id, org_id) REFERENCES pins ON DELETE CASCADE
 );
-CREATE INDEX pin_notes_pin ON pin_notes (pin_id, org_id);
+CREATE INDEX pin_notes_pin ON pin_notes (pin_id);
 CREATE INDEX pin_notes_link ON pin_notes (share_link_id, created_at) WHERE share_link_id IS NOT NULL;
 CREATE INDEX pin_notes_changes ON pin_notes (org_id, server_changed_at) WHERE server_changed_at IS NOT NULL;
 CREATE INDEX pin_notes_purge ON pin_notes (purge_at) WHERE purge_at IS NOT NULL;
@@ -220,7 +220,7 @@ CREATE TABLE attachments (
     FOREIGN KEY (pin_id, org_id) REFERENCES pins ON DELETE CASCADE,
     CHECK (deleted OR blob_key IS NOT NULL)
 );
-CREATE INDEX attachments_pin ON attachments (pin_id, org_id);
+CREATE INDEX attachments_pin ON attachments (pin_id);
 CREATE INDEX attachments_blob ON attachments (blob_key);
 CREATE INDEX attachments_link ON attachments (share_link_id, created_at) WHERE share_link_id IS NOT NULL;
 CREATE INDEX attachments_changes ON attachments (org_id, server_changed_at) WHERE server_changed_at IS NOT NULL;
@@ -241,7 +241,7 @@ CREATE TABLE strokes (
     PRIMARY KEY (id, org_id),
     FOREIGN KEY (photo_id, org_id) REFERENCES photos ON DELETE CASCADE
 );
-CREATE INDEX strokes_photo ON strokes (photo_id, org_id);
+CREATE INDEX strokes_photo ON strokes (photo_id);
 CREATE INDEX strokes_changes ON strokes (org_id, server_changed_at) WHERE server_changed_at IS NOT NULL;
 CREATE INDEX strokes_purge ON strokes (purge_at) WHERE purge_at IS NOT NULL;
 
@@ -258,7 +258,7 @@ CREATE TABLE gallery_comments (
     PRIMARY KEY (id, org_id),
     FOREIGN KEY (share_link_id, org_id) REFERENCES share_links ON DELETE CASCADE
 );
-CREATE INDEX gallery_comments_link ON gallery_comments (share_link_id, org_id, created_at);
+CREATE INDEX gallery_comments_link ON gallery_comments (share_link_id, created_at);
 CREATE INDEX gallery_comments_changes ON gallery_comments (org_id, server_changed_at) WHERE server_changed_at IS NOT NULL;
 CREATE INDEX gallery_comments_purge ON gallery_comments (purge_at) WHERE purge_at IS NOT NULL;
 
@@ -290,8 +290,8 @@ CREATE TABLE sign_offs (
     FOREIGN KEY (project_id, org_id) REFERENCES projects ON DELETE CASCADE,
     FOREIGN KEY (gallery_id, org_id) REFERENCES galleries ON DELETE CASCADE
 );
-CREATE INDEX sign_offs_project ON sign_offs (project_id, org_id);
-CREATE INDEX sign_offs_gallery ON sign_offs (gallery_id, org_id);
+CREATE INDEX sign_offs_project ON sign_offs (project_id);
+CREATE INDEX sign_offs_gallery ON sign_offs (gallery_id);
 CREATE INDEX sign_offs_link ON sign_offs (share_link_id, received_at) WHERE share_link_id IS NOT NULL;
 CREATE INDEX sign_offs_snapshot ON sign_offs (snapshot_blob_key);
 CREATE INDEX sign_offs_certificate ON sign_offs (certificate_blob_key);

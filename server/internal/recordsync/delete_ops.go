@@ -107,11 +107,11 @@ func (b *batch) containsOnlyOwnWork(photoColumn string, id uuid.UUID) (bool, err
 	err := b.tx.Raw(`
 		SELECT EXISTS (
 			SELECT FROM photos
-			WHERE `+photoColumn+` = ? AND org_id = ? AND NOT deleted AND (created_by <> ? OR EXISTS (
+			WHERE `+photoColumn+` = ? AND `+inOrganisationSQL+` AND NOT deleted AND (created_by <> ? OR EXISTS (
 				SELECT FROM pins
-				WHERE pins.photo_id = photos.id AND pins.org_id = photos.org_id AND NOT pins.deleted AND pins.created_by <> ?
+				WHERE pins.photo_id = photos.id AND `+inOrganisationSQL+` AND NOT pins.deleted AND pins.created_by <> ?
 			))
-		)`, id, b.tx.OrgID, b.userID, b.userID).Row().Scan(&hasOtherWork)
+		)`, id, b.tx.OrgID, b.userID, b.tx.OrgID, b.userID).Row().Scan(&hasOtherWork)
 	if err != nil {
 		return false, fmt.Errorf("check authors under %s: %w", id, err)
 	}
@@ -136,8 +136,8 @@ func (b *batch) cascadeDeletes() error {
 		if len(parentIDs) == 0 {
 			continue
 		}
-		statement := fmt.Sprintf(`UPDATE %s SET deleted = true, purge_at = ?%s WHERE %s = ANY(?) AND org_id = ? AND NOT deleted RETURNING id`,
-			step.table, step.otherAssignments, step.parentColumn)
+		statement := fmt.Sprintf(`UPDATE %s SET deleted = true, purge_at = ?%s WHERE %s = ANY(?) AND %s AND NOT deleted RETURNING id`,
+			step.table, step.otherAssignments, step.parentColumn, inOrganisationSQL)
 		var childIDs []uuid.UUID
 		if err := b.tx.Raw(statement, b.getPurgeTime(), bindIDs(parentIDs), b.tx.OrgID).Scan(&childIDs).Error; err != nil {
 			return fmt.Errorf("cascade delete to %s: %w", step.table, err)

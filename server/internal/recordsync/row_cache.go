@@ -56,7 +56,7 @@ func (c *rowCache[Row]) loadByColumn(column string, ids []uuid.UUID) ([]row, err
 	if len(ids) == 0 {
 		return nil, nil
 	}
-	typedRows, err := readRows[Row](c.tx.Where(column+" = ANY(?) AND org_id = ?", bindIDs(ids), c.tx.OrgID))
+	typedRows, err := readRows[Row](c.tx.Where(column+" = ANY(?) AND "+inOrganisationSQL, bindIDs(ids), c.tx.OrgID))
 	if err != nil {
 		return nil, fmt.Errorf("load %T by %s: %w", typedRows, column, err)
 	}
