@@ -42,7 +42,8 @@ func parseFixReport(reader *multipart.Reader) (share.FixReport, error) {
 	var report share.FixReport
 	for {
 		part, err := reader.NextPart()
-		if errors.Is(err, io.EOF) {
+		// A wrapped io.EOF is a body that ended before its closing boundary.
+		if err == io.EOF {
 			return report, nil
 		}
 		if err != nil {

@@ -10,7 +10,6 @@ type galleryPage struct {
 	layout
 	// Sections hold the photos in the filter, one section a gallery.
 	Sections       []gallerySection
-	HasListedSnags bool
 	CommentCount   int
 	CommentedSnags []snagItem
 }
@@ -19,7 +18,6 @@ type gallerySection struct {
 	ID     uuid.UUID
 	Name   string
 	Photos []photoItem
-	Snags  []snagItem
 }
 
 // RenderGallery returns the link's main page, on the tab that navigation names.
@@ -30,10 +28,9 @@ func (r *Renderer) RenderGallery(view api.LinkView, navigation Navigation) ([]by
 		listedPhotos[0].IsPriority = true
 	}
 	data := galleryPage{
-		layout:         buildLayout(view, navigation, "galleryPage.js"),
-		Sections:       groupByGallery(listedPhotos),
-		HasListedSnags: len(collectSnags(listedPhotos)) > 0,
-		CommentCount:   len(view.Comments),
+		layout:       buildLayout(view, navigation, "galleryPage.js"),
+		Sections:     groupByGallery(listedPhotos),
+		CommentCount: len(view.Comments),
 	}
 	for _, snag := range collectSnags(photos) {
 		if len(snag.Comments) > 0 {
@@ -53,7 +50,6 @@ func groupByGallery(photos []photoItem) []gallerySection {
 		}
 		section := &sections[len(sections)-1]
 		section.Photos = append(section.Photos, photo)
-		section.Snags = append(section.Snags, photo.Snags...)
 	}
 	return sections
 }

@@ -66,6 +66,10 @@ func buildSnagItems(view api.LinkView, photo api.LinkPhoto, navigation Navigatio
 		if pin.Room != "" {
 			location = append(location, pin.Room)
 		}
+		if view.Trade != "" {
+			// The page's heading names the trade once.
+			pin.Trade = ""
+		}
 		items[index] = snagItem{
 			LinkPin:  pin,
 			Photo:    photo,
@@ -78,8 +82,9 @@ func buildSnagItems(view api.LinkView, photo api.LinkPhoto, navigation Navigatio
 }
 
 // filterPhotoItems returns the photos that have a snag in the filter, each with only those snags.
+// Only the unfiltered Photos tab also shows the photos that have none.
 func filterPhotoItems(photos []photoItem, navigation Navigation) []photoItem {
-	if navigation.Filter == "" {
+	if navigation.Filter == "" && navigation.Tab == api.LinkPageTabPhotos {
 		return photos
 	}
 	var matches []photoItem

@@ -24,8 +24,8 @@ type photoPage struct {
 	Next     *photoItem
 }
 
-// RenderPhoto returns the page of one photo. If pinID is not on the photo, the first pin in the
-// filter is selected.
+// RenderPhoto returns the page of one photo with pinID selected. If that is not on the photo, the
+// first pin in the filter is.
 func (r *Renderer) RenderPhoto(view api.LinkView, navigation Navigation, photoID, pinID uuid.UUID) ([]byte, error) {
 	// The current photo stays in the sequence after its last snag has left the filter.
 	sequence := slices.DeleteFunc(buildPhotoItems(view, navigation), func(photo photoItem) bool {
@@ -42,6 +42,7 @@ func (r *Renderer) RenderPhoto(view api.LinkView, navigation Navigation, photoID
 		SelectedPinID: selectPin(sequence[index].Pins, pinID, navigation),
 		Filmstrip:     sequence[max(index-filmstripRadius, 0):min(index+filmstripRadius+1, len(sequence))],
 	}
+	data.Photo.Snags = moveToFront(data.Photo.Snags, data.SelectedPinID)
 	data.Photo.IsPriority = true
 	data.Photo.Sizes = viewerSizes
 	data.PhotoDownloadURL = data.Photo.DownloadURL
@@ -63,4 +64,13 @@ func selectPin(pins []api.LinkPin, requestedID uuid.UUID, navigation Navigation)
 		return pins[index].ID
 	}
 	return uuid.Nil
+}
+
+// moveToFront puts the selected snag directly under the photo, where a phone shows both at once.
+func moveToFront(snags []snagItem, pinID uuid.UUID) []snagItem {
+	index := slices.IndexFunc(snags, func(snag snagItem) bool { return snag.ID == pinID })
+	if index < 0 {
+		return snags
+	}
+	return slices.Concat(snags[index:index+1], snags[:index], snags[index+1:])
 }

@@ -33,6 +33,7 @@
 :root {
   --divider: rgb(0 0 0 / 8%);
   --page-padding: 20px;
+  --content-width: 1240px;
   --control-size: 48px;
   color-scheme: light;
   text-size-adjust: 100%;

@@ -48,9 +48,18 @@
 }
 
 .chip {
+  position: relative;
+  min-height: 40px;
   padding: 0 18px;
   font-size: 0.875rem;
   font-weight: 500;
+}
+
+/* Extends the touch target to the control size. */
+.chip::after {
+  position: absolute;
+  inset: -4px;
+  content: '';
 }
 
 .chip[aria-current='true'] {

@@ -41,11 +41,11 @@
 }
 
 .breadcrumb {
+  gap: 6px;
   min-width: 0;
 }
 
 .breadcrumb b {
-  margin-left: 6px;
   color: var(--text);
 }
 
@@ -62,7 +62,7 @@
 .content {
   flex: 1;
   width: 100%;
-  max-width: 1240px;
+  max-width: var(--content-width);
   margin-inline: auto;
   padding: 8px var(--page-padding) 0;
 }
@@ -174,6 +174,13 @@
 
   .content {
     padding-top: 32px;
+  }
+
+  .gallery-page .bar {
+    padding-inline: max(
+      var(--page-padding),
+      (100% - var(--content-width)) / 2 + var(--page-padding)
+    );
   }
 
   .photo-page .breadcrumb {

@@ -111,17 +111,15 @@
 
 .comment-count {
   position: relative;
-  display: inline-flex;
-  align-items: center;
-  gap: 4px;
-  margin-left: 2px;
-  color: var(--text-secondary);
-  font-size: 0.8125rem;
+  margin-left: 6px;
+  white-space: nowrap;
 }
 
 .comment-count .icon {
-  width: 15px;
-  height: 15px;
+  width: 14px;
+  height: 14px;
+  margin-right: 3px;
+  vertical-align: -2px;
 }
 
 .crop {

@@ -31,11 +31,21 @@
   display: none;
 }
 
-.section-title {
-  margin: 28px 0 12px;
+.gallery-links {
+  display: flex;
+  gap: 8px;
+  margin: -4px calc(-1 * var(--page-padding)) 12px;
+  padding: 4px var(--page-padding);
+  overflow-x: auto;
+  scrollbar-width: thin;
 }
 
-.toolbar + .section-title,
+.section-title {
+  margin: 28px 0 12px;
+  scroll-margin-top: 16px;
+}
+
+:is(.toolbar, .gallery-links) + .section-title,
 .comments-tab .section-title {
   margin-top: 8px;
 }
@@ -121,6 +131,10 @@
   .tile-frame {
     --photo-max-height: 75cqw;
     aspect-ratio: 4 / 3;
+  }
+
+  .tile-portrait img {
+    border-radius: 0;
   }
 }
 

@@ -67,6 +67,28 @@
   color: var(--text);
 }
 
+/* On a phone the title takes the whole first line, and the state goes under it. */
+@media (max-width: 599px) {
+  .snag-summary {
+    display: grid;
+    grid-template-columns: auto minmax(0, 1fr) auto;
+    row-gap: 2px;
+  }
+
+  .snag-summary .marker-icon {
+    grid-row: span 2;
+  }
+
+  .snag-summary .snag-row-text {
+    display: contents;
+  }
+
+  .snag-summary .snag-title {
+    grid-column: span 2;
+    justify-self: start;
+  }
+}
+
 @media (min-width: 600px) {
   .panel {
     width: 100%;

@@ -18,6 +18,7 @@
 
   .bar > :not(.brand),
   .toolbar,
+  .gallery-links,
   .banner:not(.banner-success),
   .form,
   .button,

@@ -30,13 +30,14 @@
 <a class="snag-row" href="{{.URL}}">
   <span class="crop {{formatCropClasses .}}"><img id="crop-{{.ID}}" src="{{.Photo.ThumbnailURL}}" alt="" loading="lazy"></span>
   <span class="snag-row-text">
-    <span class="secondary"><b>{{.SnagReference}}</b>{{range .Location}} · <bdi>{{.}}</bdi>{{end}}</span>
+    <span class="secondary"><b>{{.SnagReference}}</b>{{range .Location}} · <bdi>{{.}}</bdi>{{end}}
+      {{- with .Comments}} <span class="comment-count">{{template "icon" "comment"}}<span class="visually-hidden">Comments: </span>{{len .}}</span>{{end -}}
+    </span>
     <bdi class="snag-title">{{.Label}}</bdi>
     <span class="tags">
       {{- template "stateTag" .}}
       {{- with .Trade}}<bdi class="tag">{{.}}</bdi>{{end}}
-      {{- template "urgencyTags" .}}
-      {{- with .Comments}}<span class="comment-count">{{template "icon" "comment"}}<span class="visually-hidden">Comments: </span>{{len .}}</span>{{end -}}
+      {{- template "urgencyTags" . -}}
     </span>
   </span>
 </a>

@@ -1,6 +1,19 @@
+{{define "galleryLinks"}}
+{{- if gt (len .Sections) 1}}
+<nav class="gallery-links" aria-label="Galleries">
+  {{- range .Sections}}<a class="chip" href="#gallery-{{.ID}}"><bdi>{{.Name}}</bdi></a>{{end}}
+</nav>
+{{- end}}
+{{end}}
+
+{{define "sectionTitle"}}
+<h2 class="section-title" id="gallery-{{.ID}}"><bdi>{{.Name}}</bdi></h2>
+{{end}}
+
 {{define "photosTab"}}
+{{template "galleryLinks" .}}
 {{- range .Sections}}
-{{- if not $.GalleryName}}<h2 class="section-title"><bdi>{{.Name}}</bdi></h2>{{end}}
+{{- if not $.GalleryName}}{{template "sectionTitle" .}}{{end}}
 <ul class="tiles">
   {{- range .Photos}}{{template "tile" .}}{{end}}
 </ul>
@@ -9,7 +22,7 @@
 {{end}}
 
 {{define "tile"}}
-<li class="tile" id="photo-{{.ID}}">
+<li class="tile{{if gt .Height .Width}} tile-portrait{{end}}" id="photo-{{.ID}}">
 <a href="{{.URL}}">
 <span class="tile-frame"><span class="photo">
 {{template "photoLayers" .}}
@@ -30,15 +43,16 @@
 {{end}}
 
 {{define "listTab"}}
+{{template "galleryLinks" .}}
 {{- range .Sections}}
-{{- if .Snags}}
-{{- if not $.GalleryName}}<h2 class="section-title"><bdi>{{.Name}}</bdi></h2>{{end}}
+{{- if not $.GalleryName}}{{template "sectionTitle" .}}{{end}}
 <ul class="snag-list">
-  {{- range .Snags}}<li>{{template "snagRow" .}}</li>{{end}}
+  {{- range .Photos}}
+  {{- range $index, $snag := .Snags}}<li {{if eq $index 0}}id="photo-{{.Photo.ID}}"{{end}}>{{template "snagRow" $snag}}</li>{{end}}
+  {{- end}}
 </ul>
+{{- else}}{{template "noMatches" .}}
 {{- end}}
-{{- end}}
-{{- if not .HasListedSnags}}{{template "noMatches" .}}{{end}}
 {{end}}
 
 {{define "commentsTab"}}
