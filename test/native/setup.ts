@@ -1,9 +1,13 @@
 import 'react-native-gesture-handler/jestSetup';
 
 import { configure } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 // A screen test waits on storage, sync and navigation, which is slow on a busy machine.
 configure({ asyncUtilTimeout: 15_000 });
+
+// Animations end at once, so a sheet opens and closes within the press that triggers it.
+Object.defineProperty(Platform, 'isDisableAnimations', { value: true });
 
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),

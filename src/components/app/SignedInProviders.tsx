@@ -2,6 +2,7 @@ import { useEffect, useMemo, type ReactNode } from 'react';
 
 import { showToast } from '@/components/common/Toast';
 import { useAccountRefresh } from '@/hooks/useAccountRefresh';
+import { useMediaDownloads } from '@/hooks/useMediaDownloads';
 import { SignedInUserContext } from '@/hooks/useSession';
 import { WorkspaceProvider } from '@/hooks/useWorkspace';
 import { getCurrentMembership } from '@/store/session';
@@ -16,6 +17,7 @@ interface SignedInProvidersProps {
 
 export function SignedInProviders({ account, workspace, children }: SignedInProvidersProps) {
   const refreshAccount = useAccountRefresh(account.user.id);
+  useMediaDownloads(workspace, account.memberships);
   const orgId = getCurrentMembership(account)?.orgId;
   const signedInUser = useMemo(() => ({ account, workspace }), [account, workspace]);
 

@@ -23,6 +23,7 @@ import { buildRoleOptions } from './roleOptions';
 export function MemberRow({ member, canManage }: { member: Member; canManage: boolean }) {
   const isSelf = member.userId === useAccount().user.id;
   const name = member.displayName ?? member.email;
+  const title = isSelf ? `${name} (you)` : name;
   const { changeRole } = useTeamActions();
   const roleChange = useAsyncAction(changeRole);
   const [openSheet, setOpenSheet] = useState<'options' | 'remove'>();
@@ -37,8 +38,9 @@ export function MemberRow({ member, canManage }: { member: Member; canManage: bo
   return (
     <>
       <ListRow
+        accessibilityLabel={`${title}, ${member.email}, ${ROLE_LABELS[member.role]}`}
         leading={<Avatar name={name} />}
-        title={isSelf ? `${name} (you)` : name}
+        title={title}
         subtitle={member.email}
         isSingleLine
         trailing={
