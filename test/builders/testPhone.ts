@@ -113,7 +113,9 @@ export class TestPhone {
       this.device.capture.createPhoto(...options),
     );
     const { writer } = this.workspace.getOrganisation(this.account.orgId);
-    await writer.context.files.compress(this.store.queue, '');
+    for (const op of this.store.projector.listOps('photo', photoId)) {
+      await writer.context.files.compress(this.store.queue, op.id);
+    }
     return photoId;
   }
 
