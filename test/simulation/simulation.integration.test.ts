@@ -1,5 +1,5 @@
 import { getAdapter } from 'axios';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { startGoServer, type GoServer } from '../support/startGoServer';
 import { runScenario } from './runScenario';

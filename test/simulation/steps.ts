@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { USER_ACTION_WEIGHTS, type UserActionName } from './userActions';
 
