@@ -1,7 +1,9 @@
-import type { Page } from '@playwright/test';
+import AxeBuilder from '@axe-core/playwright';
+import type { Locator, Page } from '@playwright/test';
 
 import type { ApiUser } from '../../../dev/seed/apiUser';
 import type { CreateFields } from '../../builders/ops';
+import { expect, test as base } from './fixtures';
 
 /** A phone, a tablet and a desktop browser. */
 export const CLIENT_VIEWPORTS = [
@@ -62,3 +64,31 @@ export async function drawSignature(page: Page) {
   }
   await page.mouse.up();
 }
+
+/** Waits until `image` has decoded. */
+export async function expectLoaded(image: Locator) {
+  await expect(image).toHaveJSProperty('complete', true);
+  await expect(image).not.toHaveJSProperty('naturalWidth', 0);
+}
+
+/** Requires that axe-core finds no violation and that the page does not scroll sideways. */
+export async function expectAccessible(page: Page) {
+  expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
+  const scrollWidth = await page.evaluate(() => document.documentElement.scrollWidth);
+  expect(scrollWidth).toBe(page.viewportSize()?.width);
+}
+
+/** Fails the test on an uncaught error or on anything that the content security policy blocks. */
+export const test = base.extend({
+  page: async ({ page }, provide) => {
+    const problems: string[] = [];
+    page.on('pageerror', (error) => problems.push(error.message));
+    page.on('console', (message) => {
+      if (message.text().includes('Content Security Policy')) problems.push(message.text());
+    });
+    await provide(page);
+    expect(problems).toEqual([]);
+  },
+});
+
+export { expect };
