@@ -9,7 +9,7 @@ export const ROLE_LABELS: Record<Role, string> = {
 };
 
 export const ROLE_DESCRIPTIONS: Record<Role, string> = {
-  owner: 'Does everything, manages the team and archives projects.',
-  member: 'Adds photos and pins, resolves snags and shares links.',
-  viewer: "Sees everything and adds notes, but can't change anything.",
+  owner: 'Runs the team and every project',
+  member: 'Adds and resolves snags, shares links',
+  viewer: 'Sees everything, adds only notes',
 };

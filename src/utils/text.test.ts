@@ -45,6 +45,7 @@ describe('getInitials', () => {
     ['Maya Patel', 'MP'],
     [' ania  maria kowalska', 'AM'],
     ['Łukasz', 'Ł'],
+    ['Cole & Sons', 'CS'],
     ['', ''],
   ])('abbreviates %p to %p', (name, expected) => {
     expect(getInitials(name)).toBe(expected);

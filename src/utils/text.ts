@@ -53,8 +53,8 @@ export function getLengthError(text: string, maxLength: number): string | undefi
 /** Returns the first letters of the first two words. */
 export function getInitials(name: string): string {
   return name
-    .trim()
-    .split(/\s+/)
+    .split(/[\s&,+()-]+/)
+    .filter(Boolean)
     .slice(0, 2)
     .map((word) => Array.from(word)[0])
     .join('')

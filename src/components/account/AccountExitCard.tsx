@@ -57,7 +57,7 @@ export function AccountExitCard() {
         title="Delete your account?"
         description="Any organisation where you are the only member is deleted too, with its projects, photos and links, and so is unsent work on this phone. Your work in other organisations stays, under “Former member”. This can't be undone."
         label="Type your e-mail address to confirm"
-        placeholder={email}
+        hint={email}
         autoCapitalize="none"
         maxLength={fieldLimits.email}
         requiredMessage="Type your e-mail address."

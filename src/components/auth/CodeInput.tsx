@@ -12,6 +12,13 @@ interface CodeInputProps {
 
 /** One input drawn as a box per digit, so paste and the system's autofill work. */
 export function CodeInput({ code, hasError, onChange }: CodeInputProps) {
+  /** Typing or pasting after a refused code replaces it. */
+  function changeText(text: string) {
+    const digits = text.replace(/\D/g, '');
+    const start = hasError && digits.length > CODE_LENGTH ? CODE_LENGTH : 0;
+    onChange(digits.slice(start, start + CODE_LENGTH));
+  }
+
   function getBoxClassName(index: number) {
     if (hasError) return 'border-danger bg-background';
     return index === code.length ? 'border-accent bg-background' : 'border-surface bg-surface';
@@ -32,7 +39,7 @@ export function CodeInput({ code, hasError, onChange }: CodeInputProps) {
       <TextInput
         aria-label="6-digit code"
         value={code}
-        onChangeText={(text) => onChange(text.replace(/\D/g, '').slice(0, CODE_LENGTH))}
+        onChangeText={changeText}
         autoFocus
         caretHidden
         inputMode="numeric"

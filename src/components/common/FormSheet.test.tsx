@@ -1,6 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
+import { BackHandler } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { UserFacingError } from '@/utils/describeError';
@@ -118,6 +119,21 @@ describe('a form sheet', () => {
     await press('Rename');
 
     expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Flat 1');
+  });
+
+  it('closes only the top overlay on Android Back', async () => {
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    await openForm();
+    await fillIn('Name', 'Flat 2');
+    await press('Close');
+    await screen.findByText('Discard what you typed?');
+
+    // Android calls the newest listener first.
+    const newestListener = addListener.mock.lastCall?.[1];
+    await act(async () => void newestListener?.({ type: 'hardwareBackPress', timeStamp: 0 }));
+
+    expect(screen.queryByText('Discard what you typed?')).toBeNull();
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Flat 2');
   });
 
   it('hides the screen behind it from screen readers', async () => {

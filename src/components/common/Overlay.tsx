@@ -59,6 +59,7 @@ export function Overlay({
   useEffect(() => {
     if (!isOpen) return;
     Keyboard.dismiss();
+    return () => Keyboard.dismiss();
   }, [isOpen]);
 
   if (!presentation.isMounted) return null;

@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import { View } from 'react-native';
 
 import { colors } from '@/constants/theme';
+import { useDevice } from '@/hooks/useDevice';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -35,6 +36,7 @@ export function SegmentedControl<Value extends string>({
   appearance = 'light',
   size = 'medium',
 }: SegmentedControlProps<Value>) {
+  const { playHaptic } = useDevice();
   const palette = APPEARANCES[appearance];
   const isLarge = size === 'large';
   return (
@@ -53,7 +55,10 @@ export function SegmentedControl<Value extends string>({
             role="tab"
             aria-label={option.label}
             aria-selected={isSelected}
-            onPress={() => onChange(option.value)}
+            onPress={() => {
+              playHaptic('selection');
+              onChange(option.value);
+            }}
             className="flex-1 py-1"
           >
             <View

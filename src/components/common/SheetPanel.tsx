@@ -74,7 +74,7 @@ export function SheetPanel({
         <View collapsable={false} className="px-page pb-3">
           <View className="my-2 h-1 w-9 self-center rounded-pill bg-track" />
           {header ?? (
-            <View className="flex-row items-center gap-3">
+            <View className="flex-row items-center gap-3 pb-1">
               <View className="flex-1 gap-0.5">
                 <Text variant="title" role="heading" numberOfLines={2}>
                   {title}

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { colors, radii } from '@/constants/theme';
+import { useDevice } from '@/hooks/useDevice';
 
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -31,6 +32,7 @@ export function SwitchRow({
   onValueChange,
   isDisabled,
 }: SwitchRowProps) {
+  const { playHaptic } = useDevice();
   const thumbPosition = useAnimatedStyle(() => ({
     transform: [{ translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: 150 }) }],
   }));
@@ -41,7 +43,10 @@ export function SwitchRow({
       aria-checked={value}
       accessibilityHint={description}
       disabled={isDisabled}
-      onPress={() => onValueChange(!value)}
+      onPress={() => {
+        playHaptic('selection');
+        onValueChange(!value);
+      }}
       className="min-h-control flex-row items-center gap-4 py-2"
     >
       <View className="flex-1">

@@ -2,7 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import { useLayoutEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, Pressable } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import ToastManager, { Toast } from 'toastify-react-native';
 
@@ -33,9 +33,12 @@ export function showToast(message: string, { type = 'success', action }: ToastOp
 
 type ToastCardProps = ToastOptions & { message: string };
 
+/** A tap dismisses it, because it can cover a control. */
 function ToastCard({ message, type = 'success', action }: ToastCardProps) {
   return (
-    <View
+    <Pressable
+      accessible={false}
+      onPress={Toast.hide}
       className={`mx-page min-h-touchTarget flex-row items-center gap-2.5 rounded-sheet pl-4 ${type === 'error' ? 'bg-danger' : 'bg-viewerControl'}`}
       style={{ boxShadow: shadows.floating }}
     >
@@ -56,7 +59,7 @@ function ToastCard({ message, type = 'success', action }: ToastCardProps) {
           </Text>
         </Touchable>
       )}
-    </View>
+    </Pressable>
   );
 }
 

@@ -16,7 +16,7 @@ export function InviteSheet(props: { isVisible: boolean; onClose: () => void }) 
   return (
     <FormSheet<Schemas['MemberInvitation']>
       title="Invite someone"
-      subtitle="Clients and trades don't need an invitation. Send them a link."
+      subtitle="For colleagues. Clients and trades get a link."
       submitLabel="Send invitation"
       defaultValues={{ email: '', role: 'member' }}
       onSubmit={async (invitation) => {

@@ -60,6 +60,16 @@ describe('signing in with a code', () => {
     expect(await screen.findByText(/That code isn't right/)).toBeOnTheScreen();
   });
 
+  it('takes a code pasted after a wrong one', async () => {
+    const code = await requestCode(await launchSignedOut(), 'maya@example.com');
+    const wrongCode = code === '000000' ? '111111' : '000000';
+    await fillIn('6-digit code', wrongCode);
+
+    await fillIn('6-digit code', wrongCode + code);
+
+    expect(await screen.findByRole('heading', { name: 'Projects' })).toBeOnTheScreen();
+  });
+
   it('says "Can\'t connect" with no signal', async () => {
     const app = await launchSignedOut();
     await app.setOnline(false);
