@@ -77,7 +77,11 @@ export function applyOp(
       ...payload,
       ...provisional,
     };
-    const localFile = file && { localPath: file.path, localUri: author.getFileUri(file.path) };
+    const localFile = file && {
+      localPath: file.path,
+      localUri: author.getFileUri(file.path),
+      needsCompression: file.needsCompression,
+    };
     return { ...fields, ...localFile } as AnyRecord;
   }
 

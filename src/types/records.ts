@@ -14,6 +14,8 @@ type Local<Name extends keyof Schemas, ServerOwned extends keyof Schemas[Name] =
 interface LocalFile {
   localUri?: string;
   localPath?: string;
+  /** The file is still the camera's or the library's original, which can be very large. */
+  needsCompression?: boolean;
 }
 
 export type Project = Local<'Project'>;

@@ -203,7 +203,7 @@ class Simulation {
     const comment = { name: 'Client', text: `comment-${(this.markerCount += 1)}` };
     const fixReport = new FormData();
     fixReport.append('name', 'Trade');
-    await pickItem(
+    const { status } = await pickItem(
       [
         () => this.team.http.post(`${linkUrl}/comments`, comment),
         () => this.team.http.post(`${linkUrl}/comments`, { ...comment, pinId }),
@@ -211,6 +211,7 @@ class Simulation {
       ],
       choice,
     )();
+    expect(status).toBeLessThan(500);
   }
 }
 
