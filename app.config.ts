@@ -56,6 +56,8 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: 'Snaglens records where on site each photo was taken.',
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
+        // Never shown. The library links Core Motion, for which the App Store requires a text.
+        motionUsagePermission: 'Snaglens does not use your motion activity.',
       },
     ],
     ['expo-secure-store', { faceIDPermission: false }],

@@ -9,7 +9,7 @@ import { Icon } from './Icon';
 
 interface PhotoImageProps extends Pick<ImageProps, 'contentFit' | 'contentPosition'> {
   /** A photo, an image attachment, or `{ blobKey }`. */
-  media: MediaSource & { id?: string };
+  media: MediaSource & { id?: string; needsCompression?: boolean };
   /** `original` is decoded at full resolution, for zooming. */
   size: MediaSize;
   /** Without it the image is decorative. */
@@ -48,7 +48,8 @@ export function PhotoImage({
           alt={accessibilityLabel ?? ''}
           // The same record keeps its picture while a better size replaces it.
           recyclingKey={media.id ?? media.blobKey}
-          allowDownscaling={size !== 'original'}
+          // Android crashes on drawing a bitmap above 100 MB, which a raw photo can be.
+          allowDownscaling={size !== 'original' || !!media.needsCompression}
           // The file is already on disk, and a second copy would outlive sign-out.
           cachePolicy={size === 'thumbnail' ? 'memory' : 'none'}
           onError={() => setUnreadableUri(uri)}

@@ -1,7 +1,7 @@
-import { Camera as ExpoCamera, CameraView, type PermissionResponse } from 'expo-camera';
+import { Camera as ExpoCamera, CameraView } from 'expo-camera';
 import { useImperativeHandle, useRef } from 'react';
 
-import type { Camera, CameraPreviewProps, PermissionStatus } from '../captureTypes';
+import type { Camera, CameraPreviewProps } from '../captureTypes';
 import { detectFullStorage } from './fileAccess';
 
 /** High enough to hide a second JPEG generation; 1 doubles the size of the temporary file. */
@@ -35,17 +35,8 @@ function CameraPreview({ ref, facing, isTorchOn, onReady, onError, style }: Came
   );
 }
 
-/** Android reports `denied` after one refusal although it would still prompt. */
-function getPermissionStatus({ granted, canAskAgain }: PermissionResponse): PermissionStatus {
-  if (granted) return 'granted';
-  return canAskAgain ? 'undetermined' : 'denied';
-}
-
 export const camera: Camera = {
-  getPermission: async () => getPermissionStatus(await ExpoCamera.getCameraPermissionsAsync()),
-  async requestPermission() {
-    const { granted } = await ExpoCamera.requestCameraPermissionsAsync();
-    return granted ? 'granted' : 'denied';
-  },
+  getPermission: async () => (await ExpoCamera.getCameraPermissionsAsync()).status,
+  requestPermission: async () => (await ExpoCamera.requestCameraPermissionsAsync()).status,
   Preview: CameraPreview,
 };

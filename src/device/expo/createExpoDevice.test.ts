@@ -27,6 +27,7 @@ jest.mock('expo-secure-store', () => {
     deleteItemAsync: async (key: string) => void entries.delete(key),
   };
 });
+jest.mock('@react-native-community/datetimepicker', () => () => null);
 jest.mock('expo-background-task');
 jest.mock('expo-haptics');
 jest.mock('expo-image-manipulator', () => ({}));
