@@ -22,12 +22,13 @@ export interface GoServer {
   apiUrl: string;
   inboxUrl: string;
   inbox: InboxReader;
+  processId: number | undefined;
   /** Stops the process and removes its database and media directory. */
   stop: () => Promise<void>;
 }
 
 /** Holds both listeners open at once, so the two ports differ. */
-async function findFreeAddresses() {
+export async function findFreeAddresses() {
   const listeners = [0, 1].map(() => createServer().listen(0, '127.0.0.1'));
   await Promise.all(listeners.map((listener) => once(listener, 'listening')));
   const [api, inbox] = listeners.map((listener) => (listener.address() as AddressInfo).port);
@@ -72,5 +73,5 @@ export async function startGoServer(options: GoServerOptions = {}): Promise<GoSe
     await stop();
     throw error;
   }
-  return { apiUrl, inboxUrl, inbox: createInboxReader(inboxUrl), stop };
+  return { apiUrl, inboxUrl, inbox: createInboxReader(inboxUrl), processId: child.pid, stop };
 }
