@@ -134,7 +134,7 @@ export const DEMO_PROJECTS: DemoProject[] = [
         photos: [{ name: 'door-frame', room: 'Landing', snags: [resolved, resolved] }],
       },
       {
-        name: 'External',
+        name: 'Outside',
         ageInDays: 7,
         photos: [{ name: 'brickwork', room: 'Rear elevation', snags: [{ dueInDays: 11 }] }],
       },

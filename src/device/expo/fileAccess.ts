@@ -3,8 +3,8 @@ import { Directory, File, Paths } from 'expo-file-system';
 
 import { DeviceError } from '../deviceError';
 
-/** Twice the largest file that the app stores. */
-const LOW_DISK_SPACE_BYTES = 50 * 1024 * 1024;
+/** Far above any one file, because Android's figure includes space reserved for the system. */
+const LOW_DISK_SPACE_BYTES = 400 * 1024 * 1024;
 
 export function resolveFile(path: string): File {
   return new File(Paths.document, path);
