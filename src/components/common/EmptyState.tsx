@@ -36,7 +36,7 @@ export function EmptyState({ icon, title, message, action, pin = 'open' }: Empty
         {title}
       </Text>
       {message !== undefined && (
-        <Text color="textSecondary" className="mt-2 text-center">
+        <Text color="textSecondary" className="mt-2 max-w-xs text-center">
           {message}
         </Text>
       )}

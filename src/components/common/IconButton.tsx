@@ -37,7 +37,7 @@ export function IconButton({
       {isLoading ? (
         <Spinner color={foreground} />
       ) : (
-        <Icon icon={icon} size={22} color={foreground} />
+        <Icon icon={icon} size={variant === 'plain' ? 19 : 22} color={foreground} />
       )}
     </Touchable>
   );

@@ -58,7 +58,7 @@ export function LinkCard({ link, showsScope }: LinkCardProps) {
         </View>
         <View className="-mt-2.5 flex-row items-center">
           {canEdit && (
-            <View className="-mr-2.5">
+            <View className="-mr-2">
               <IconButton
                 icon={Pencil}
                 label={`Edit ${link.label}`}

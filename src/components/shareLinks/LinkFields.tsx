@@ -32,7 +32,7 @@ export function LinkFields({ control, isNew }: FieldProps & { isNew: boolean }) 
         control={control}
         name="label"
         label="Label"
-        placeholder={isForTrade ? 'DK Kitchens' : 'Jo Okafor, buyer'}
+        placeholder={isForTrade ? "The firm's name" : "The client's name"}
         requiredMessage="Say who the link is for."
         maxLength={fieldLimits.linkLabel}
       />
@@ -58,7 +58,7 @@ export function LinkFields({ control, isNew }: FieldProps & { isNew: boolean }) 
             control={control}
             name="allowSignOff"
             label="Can sign off"
-            description="They sign in their browser."
+            description="With a signature, in their browser."
           />
         )}
       </View>

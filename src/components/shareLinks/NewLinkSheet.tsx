@@ -40,7 +40,7 @@ export function NewLinkSheet({ scope, scopeName, ...sheetProps }: NewLinkSheetPr
   return (
     <FormSheet<LinkFormValues>
       title="New link"
-      subtitle={`Opens ${scopeName} in a browser, with no account.`}
+      subtitle={`${scopeName} · no account needed`}
       submitLabel="Create link"
       defaultValues={NEW_LINK_VALUES}
       onSubmit={createLink}
