@@ -16,6 +16,8 @@ import {
 export const ZOOM_TIMING = { duration: 260, easing: Easing.out(Easing.cubic) };
 
 const DOUBLE_TAP_SCALE = 2.5;
+/** A zoom too slight to notice would still block the swipe. */
+const SNAP_BACK_SCALE = 1.05;
 const MOMENTUM_SECONDS = 0.12;
 /** How far the first and the last page can be pulled, in pages. */
 const OVERSCROLL = 0.12;
@@ -39,7 +41,11 @@ export function useZoomGestures(options: ZoomGestureOptions) {
   const isSwiping = useSharedValue(false);
   const pageWidth = layout.frame.width;
 
-  useEffect(() => pagePosition.set(pageIndex), [pagePosition, pageIndex]);
+  // A swipe ends less than a page from its target. Any other change of index is a jump.
+  useEffect(() => {
+    const isSwipe = Math.abs(pagePosition.get() - pageIndex) < 1;
+    pagePosition.set(isSwipe ? withTiming(pageIndex, ZOOM_TIMING) : pageIndex);
+  }, [pagePosition, pageIndex]);
 
   const pinch = Gesture.Pinch()
     .withTestId('photo-pinch')
@@ -50,6 +56,9 @@ export function useZoomGestures(options: ZoomGestureOptions) {
     .onChange(({ focalX, focalY, scaleChange }) => {
       const current = zoom.get();
       zoom.set(zoomAbout({ x: focalX, y: focalY }, current.scale * scaleChange, layout, current));
+    })
+    .onEnd(() => {
+      if (zoom.get().scale < SNAP_BACK_SCALE) zoom.set(NO_ZOOM);
     });
 
   const pan = Gesture.Pan()
@@ -72,11 +81,8 @@ export function useZoomGestures(options: ZoomGestureOptions) {
       if (isSwiping.get()) {
         const pages = { index: pageIndex, count: pageCount, width: pageWidth };
         const targetIndex = getSwipeTarget(event, pages);
-        pagePosition.set(
-          withTiming(targetIndex, ZOOM_TIMING, (isFinished) => {
-            if (isFinished) scheduleOnRN(onPageChange, targetIndex);
-          }),
-        );
+        pagePosition.set(withTiming(targetIndex, ZOOM_TIMING));
+        scheduleOnRN(onPageChange, targetIndex);
       } else if (!draggedPinId.get() && !isDrawing) {
         const { scale, x, y } = zoom.get();
         const restX = x + event.velocityX * MOMENTUM_SECONDS;

@@ -1,5 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { RecordList } from '@/components/common/RecordList';
 import { sizes } from '@/constants/theme';
@@ -11,12 +12,14 @@ const TILE_MARGIN = 4;
 
 interface PhotoGridProps {
   photos: readonly Photo[];
+  /** Scrolls with the photos. */
+  header: ReactNode;
   selectedIds?: readonly string[];
   onPress: (photoId: string) => void;
   onLongPress?: (photoId: string) => void;
 }
 
-export function PhotoGrid({ photos, selectedIds, onPress, onLongPress }: PhotoGridProps) {
+export function PhotoGrid({ photos, header, selectedIds, onPress, onLongPress }: PhotoGridProps) {
   const listRef = useRef<FlashListRef<Photo>>(null);
   const lastPhoto = photos.at(-1);
   const unsyncedLastId = lastPhoto?.serverChangedAt === undefined ? lastPhoto?.id : undefined;
@@ -30,6 +33,7 @@ export function PhotoGrid({ photos, selectedIds, onPress, onLongPress }: PhotoGr
     <RecordList
       ref={listRef}
       data={photos}
+      ListHeaderComponent={<View className="px-1 pb-1">{header}</View>}
       numColumns={2}
       keyExtractor={({ id }) => id}
       contentContainerStyle={{ paddingHorizontal: sizes.page - TILE_MARGIN, paddingBottom: 12 }}

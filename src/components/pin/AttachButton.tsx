@@ -6,7 +6,6 @@ import { useState } from 'react';
 
 import { IconButton } from '@/components/common/IconButton';
 import { OptionSheet } from '@/components/common/OptionSheet';
-import { showToast } from '@/components/common/Toast';
 import type { PickedFile } from '@/device/captureTypes';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useDevice } from '@/hooks/useDevice';
@@ -14,13 +13,13 @@ import { useActions } from '@/hooks/useWorkspace';
 
 export function AttachButton({ pinId }: { pinId: string }) {
   const actions = useActions();
-  const { pickers } = useDevice();
+  const { pickers, playHaptic } = useDevice();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const attaching = useAsyncAction(async (pickFile: () => Promise<PickedFile | null>) => {
     const file = await pickFile();
     if (!file) return;
     await actions.addAttachment(pinId, file);
-    showToast('File attached');
+    playHaptic('success');
   });
 
   return (

@@ -9,6 +9,7 @@ import { ConfirmDialog } from '@/components/common/ConfirmDialog';
 import { FormTextField } from '@/components/common/FormTextField';
 import { Section } from '@/components/common/Section';
 import { Sheet } from '@/components/common/Sheet';
+import { showToast } from '@/components/common/Toast';
 import fieldLimits from '@/constants/fieldLimits.json';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useDevice } from '@/hooks/useDevice';
@@ -39,6 +40,7 @@ export function NewPinSheet({ isVisible, snag, onClose, onNext }: NewPinSheetPro
   const [pickedFields, setPickedFields] = useState<TaskFields>({});
   const [suggestedTrade, setSuggestedTrade] = useState<string>();
   const [isConfirmingUndo, setIsConfirmingUndo] = useState(false);
+  const hasText = title !== '' || note !== '';
   const fields = { room: snag.task.room, trade: suggestedTrade, ...pickedFields };
 
   const saving = useAsyncAction(
@@ -51,12 +53,19 @@ export function NewPinSheet({ isVisible, snag, onClose, onNext }: NewPinSheetPro
       })(),
     { errorDisplay: 'inline' },
   );
+  const hasSaveFailed = saving.errorMessage !== undefined;
+  const removal = useAsyncAction(() => actions.deletePin(snag.id));
 
-  async function removePin() {
-    await actions.deletePin(snag.id);
-    onClose();
+  async function undoPin() {
+    if (await removal.run()) onClose();
   }
-  const removal = useAsyncAction(removePin);
+
+  function closeWithUndoOffer() {
+    onClose();
+    if (hasText) return;
+    // A stray double tap places a pin and dismisses its sheet.
+    showToast(`Pin ${snag.pin.number} added.`, { action: { label: 'Undo', onPress: removal.run } });
+  }
 
   function applySuggestion(suggestion: TitleSuggestion) {
     device.playHaptic('selection');
@@ -73,8 +82,8 @@ export function NewPinSheet({ isVisible, snag, onClose, onNext }: NewPinSheetPro
         isBackdropClear
         errorMessage={saving.errorMessage}
         // After a failed save, the way out is to discard the text.
-        hasUnsavedText={saving.errorMessage !== undefined}
-        onClose={() => (saving.errorMessage === undefined ? saving.run(onClose) : onClose())}
+        hasUnsavedText={hasSaveFailed}
+        onClose={hasSaveFailed ? onClose : () => saving.run(closeWithUndoOffer)}
         header={
           <PinHeader snag={snag}>
             <Button
@@ -83,7 +92,7 @@ export function NewPinSheet({ isVisible, snag, onClose, onNext }: NewPinSheetPro
               icon={Undo2}
               variant="secondary"
               size="medium"
-              onPress={() => (title || note ? setIsConfirmingUndo(true) : removal.run())}
+              onPress={() => (hasText ? setIsConfirmingUndo(true) : undoPin())}
             />
           </PinHeader>
         }
@@ -138,7 +147,7 @@ export function NewPinSheet({ isVisible, snag, onClose, onNext }: NewPinSheetPro
         message="What you typed goes with it."
         confirmLabel="Remove pin"
         cancelLabel="Keep editing"
-        onConfirm={removePin}
+        onConfirm={undoPin}
         onClose={() => setIsConfirmingUndo(false)}
       />
     </>

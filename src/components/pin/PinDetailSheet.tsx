@@ -84,7 +84,7 @@ export function PinDetailSheet({ isVisible, snag, isDeleted, onClose }: PinDetai
         </>
       }
     >
-      {isDeleted && <Notice tone="warning" message="Someone has deleted this pin." />}
+      {isDeleted && <Notice tone="warning" message="This pin has been deleted." />}
       {permissions.isArchived && <Notice message={describeReadOnly(permissions)} />}
       <PinTitle snag={snag} canEdit={canEdit} />
       <TaskChips task={snag.task} onChange={canEdit ? taskUpdate.run : undefined} />

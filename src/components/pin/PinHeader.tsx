@@ -5,6 +5,7 @@ import { PinMarker } from '@/components/common/PinMarker';
 import { Tag } from '@/components/common/Tag';
 import { Text } from '@/components/common/Text';
 import type { Snag } from '@/types/records';
+import { countDaysUntil } from '@/utils/dates';
 import { joinDetails } from '@/utils/format';
 import { formatSnagReference } from '@/utils/snagState';
 
@@ -13,6 +14,11 @@ const STATE_TAGS = {
   readyToCheck: { label: 'Open · Ready to check', tone: 'warning' },
   resolved: { label: 'Resolved', tone: 'success' },
 } as const;
+
+function getStateTag({ state, task }: Snag) {
+  const isOverdue = state === 'open' && task.dueDate && countDaysUntil(task.dueDate) < 0;
+  return isOverdue ? ({ label: 'Open · Overdue', tone: 'accent' } as const) : STATE_TAGS[state];
+}
 
 /** The top row of a pin's sheet. `children` are the buttons at its right edge. */
 export function PinHeader({ snag, children }: { snag: Snag; children: ReactNode }) {
@@ -23,7 +29,7 @@ export function PinHeader({ snag, children }: { snag: Snag; children: ReactNode 
         <Text variant="caption">
           {joinDetails(`Pin ${snag.pin.number}`, formatSnagReference(snag.pin))}
         </Text>
-        <Tag {...STATE_TAGS[snag.state]} />
+        <Tag {...getStateTag(snag)} />
       </View>
       {children}
     </View>

@@ -15,6 +15,7 @@ import { EmptyGallery } from '@/components/gallery/EmptyGallery';
 import { GalleryMenu } from '@/components/gallery/GalleryMenu';
 import { PhotoGrid } from '@/components/gallery/PhotoGrid';
 import { SelectionBar } from '@/components/gallery/SelectionBar';
+import { SignOffSummary } from '@/components/signOff/SignOffSummary';
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import { useGalleryPhotos } from '@/hooks/useGalleryPhotos';
 import { usePermissions } from '@/hooks/usePermissions';
@@ -94,6 +95,7 @@ export function GalleryScreen({ navigation, route }: RootScreenProps<'Gallery'>)
       {shownPhotos.length > 0 ? (
         <PhotoGrid
           photos={shownPhotos}
+          header={<SignOffSummary scope={{ type: 'gallery', id: galleryId }} />}
           selectedIds={selectedIds}
           onPress={selectedIds ? selection.toggle : openPhoto}
           onLongPress={permissions.canEdit ? selection.toggle : undefined}
