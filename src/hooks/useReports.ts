@@ -3,12 +3,15 @@ import { useQuery } from '@tanstack/react-query';
 import { createReport, getProjectExportRoute, getReport } from '@/api/reports';
 import type { Schemas } from '@/types/api';
 import type { Project } from '@/types/records';
+import { UserFacingError } from '@/utils/describeError';
 
 import { useServices } from './useServices';
 import type { SharedFile } from './useShareFile';
 import { useCurrentOrganisation } from './useWorkspace';
 
 const POLL_INTERVAL_MS = 700;
+/** The contract's `maxItems` for `pinIds`. */
+const MAX_PIN_ID_COUNT = 20_000;
 
 export type ReportRequest = Omit<Schemas['ReportRequest'], 'timeZone'>;
 
@@ -17,6 +20,9 @@ export function useStartReport() {
   const { client } = useServices();
   const { orgId } = useCurrentOrganisation();
   return async (request: ReportRequest) => {
+    if ((request.pinIds?.length ?? 0) > MAX_PIN_ID_COUNT) {
+      throw new UserFacingError('Too many snags for one report. Choose a project or a filter.');
+    }
     const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
     return (await createReport(client, orgId, { ...request, timeZone })).id;
   };

@@ -2,6 +2,11 @@ import type { Snag } from '@/types/records';
 
 import { foldText } from './text';
 
+/** The `s-` or `s ` before a reference's digits. */
+const REFERENCE_PATTERN = /(^| )s[ -]+(?=\d)/g;
+/** Ignored, so that the list does not empty between typing `S` and `S-1`. */
+const UNFINISHED_REFERENCE_PATTERN = /(^| )s-$/;
+
 export interface SnagIndexEntry {
   snag: Snag;
   /** The folded title, room, trade and gallery name. */
@@ -54,7 +59,8 @@ function createTermMatcher(term: string): (entry: SnagIndexEntry) => boolean {
  */
 export function searchSnags(index: readonly SnagIndexEntry[], query: string): Snag[] {
   return foldText(query)
-    .replace(/(^| )s[ -]*(?=\d|$)/g, '$1s')
+    .replace(REFERENCE_PATTERN, '$1s')
+    .replace(UNFINISHED_REFERENCE_PATTERN, '')
     .split(' ')
     .filter((term) => term !== '')
     .reduce((entries, term) => entries.filter(createTermMatcher(term)), index)

@@ -61,6 +61,8 @@ export function SignOffForm({ scope, scopeName }: SignOffFormProps) {
           />
         )}
         renderScrollComponent={FormScrollView}
+        // A downward stroke of the signature must not start pull-to-refresh.
+        onRefresh={undefined}
         ListHeaderComponent={
           <View className="py-1">
             <TotalsCard
