@@ -10,18 +10,19 @@ interface CoverImageProps {
   photo: Photo | undefined;
   /** Shown until there is a photo. */
   icon: LucideIcon;
+  size?: 'thumbnail' | 'display';
   /** The size and shape, for example `h-20 w-20 rounded-input`. */
   className: string;
 }
 
-export function CoverImage({ photo, icon, className }: CoverImageProps) {
+export function CoverImage({ photo, icon, size = 'thumbnail', className }: CoverImageProps) {
   return (
     <View
       aria-hidden
       className={`items-center justify-center overflow-hidden bg-surfaceStrong ${className}`}
     >
       {photo ? (
-        <PhotoImage media={photo} size="thumbnail" className="absolute inset-0" />
+        <PhotoImage media={photo} size={size} className="absolute inset-0" />
       ) : (
         <Icon icon={icon} size={30} color="controlOff" strokeWidth={1.4} />
       )}

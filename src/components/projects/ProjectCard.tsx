@@ -42,6 +42,7 @@ export const ProjectCard = memo(function ProjectCard({ summary, onPress }: Proje
       <CoverImage
         photo={coverPhoto}
         icon={Building}
+        size="display"
         className={coverPhoto ? 'aspect-[7/3]' : 'h-24'}
       />
       <View className="absolute inset-x-2.5 top-2.5 flex-row items-start justify-between gap-2">

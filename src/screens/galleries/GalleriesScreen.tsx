@@ -64,7 +64,7 @@ export function GalleriesScreen({ navigation, route }: ProjectsScreenProps<'Gall
           <View className="gap-4 pb-2.5 pt-1">
             <ProjectOverview project={project} />
             <View className="min-h-touchTarget flex-row items-center gap-2">
-              <Text variant="title" role="heading" className="grow">
+              <Text variant="title" role="heading" numberOfLines={1} className="flex-1">
                 Galleries
               </Text>
               <SyncBanner />

@@ -16,10 +16,11 @@ import { SnagFilterBar } from '@/components/snags/SnagFilterBar';
 import { SnagListActions } from '@/components/snags/SnagListActions';
 import { SnagRow } from '@/components/snags/SnagRow';
 import { SyncBanner } from '@/components/sync/SyncBanner';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { usePermissions } from '@/hooks/usePermissions';
 import { useRecord } from '@/hooks/useRecords';
+import { useSelection } from '@/hooks/useSelection';
 import { useSnagList } from '@/hooks/useSnagList';
-import { useSnagSelection } from '@/hooks/useSnagSelection';
 import { useToday } from '@/hooks/useToday';
 import type { TabScreenProps } from '@/navigation/types';
 import type { Project, Snag } from '@/types/records';
@@ -51,12 +52,13 @@ function SnagList({ project, switcher }: { project: Project | undefined; switche
   const [filter, setFilter] = useState(DEFAULT_SNAG_FILTER);
   const { unfilteredSnags, snagsByStatus } = useSnagList(project?.id, filter, today);
   const snags = snagsByStatus[filter.status];
-  const { selectedIds, selectedSnags, ...selection } = useSnagSelection(snags, canEdit);
+  const { selectedIds, selectedItems, ...selection } = useSelection(snags, canEdit);
+  useAndroidBack(selectedIds !== undefined, selection.stop);
   const listRef = useRef<FlashListRef<Snag>>(null);
 
   // The snags are in project order.
   const hasSeveralProjects = unfilteredSnags[0]?.project.id !== unfilteredSnags.at(-1)?.project.id;
-  const isAllSelected = snags.length > 0 && selectedSnags.length === snags.length;
+  const isAllSelected = snags.length > 0 && selectedItems.length === snags.length;
   const openSnag = useCallback(
     ({ id, photo }: Snag) => navigation.navigate('PhotoViewer', { photoId: photo.id, pinId: id }),
     [navigation],
@@ -93,7 +95,7 @@ function SnagList({ project, switcher }: { project: Project | undefined; switche
   return (
     <>
       <TabHeader
-        title={selectedIds ? `${selectedSnags.length} selected` : 'Snags'}
+        title={selectedIds ? `${selectedItems.length} selected` : 'Snags'}
         scope={switcher}
         status={<SyncBanner />}
         actions={actions}
@@ -124,7 +126,7 @@ function SnagList({ project, switcher }: { project: Project | undefined; switche
           </ListPlaceholder>
         }
       />
-      {selectedIds && <BulkActionBar snags={selectedSnags} onStatusChanged={selection.stop} />}
+      {selectedIds && <BulkActionBar snags={selectedItems} onStatusChanged={selection.stop} />}
     </>
   );
 }
