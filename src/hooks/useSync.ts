@@ -4,12 +4,12 @@ import { useStore } from 'zustand';
 import type { IssueActions } from '@/store/actions/issueActions';
 import { awaitsUpload, isRejected } from '@/sync/ops';
 import type { RecordType } from '@/types/records';
-import type { SyncIssue, SyncStatus, UploadState, UploadStatus } from '@/types/sync';
+import type { SyncIssue, SyncProgress, UploadState, UploadStatus } from '@/types/sync';
 
 import { useView } from './useRecords';
 import { useWorkspace } from './useWorkspace';
 
-export function useSyncStatus(): SyncStatus {
+export function useSyncStatus(): SyncProgress {
   return useStore(useWorkspace().status);
 }
 

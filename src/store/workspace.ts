@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { ApiClient } from '@/api/client';
+import { isServerReachable } from '@/api/health';
 import { isDeviceError } from '@/device/deviceError';
 import type { Device, Unsubscribe } from '@/device/types';
 import { coalesceTask, memoiseTask } from '@/sync/async';
@@ -9,19 +10,19 @@ import { createMediaCache, type MediaCache } from '@/sync/media/mediaCache';
 import { STORAGE_FULL_NOTICE } from '@/sync/notices';
 import { QueueFiles } from '@/sync/queueFiles';
 import { ServerClock } from '@/sync/serverClock';
-import { createAbortableStorage } from '@/sync/storage/abortableStorage';
 import { migrateStorage } from '@/sync/storage/migrations';
 import { findStoredOrgIds, getWorkspaceKeys, getWorkspacePrefix } from '@/sync/storage/storageKeys';
+import { createStoppableStorage } from '@/sync/storage/stoppableStorage';
 import type { SyncContext } from '@/sync/syncContext';
 import { runSyncCycle, type CycleOutcome } from '@/sync/syncCycle';
 import { startSyncTriggers, type SyncTriggers } from '@/sync/syncTriggers';
-import type { SyncIssue, SyncNotice, SyncStatus } from '@/types/sync';
+import type { SyncIssue, SyncNotice, SyncProgress } from '@/types/sync';
 
 import { createIssueActions, type IssueActions } from './actions/issueActions';
 import { OpWriter } from './actions/opWriter';
 import { createRecordActions, type RecordActions } from './actions/recordActions';
 import { OrganisationStore } from './organisationStore';
-import { listSyncIssues } from './selectors/syncIssues';
+import { countQueuedOps, listSyncIssues } from './selectors/syncIssues';
 
 export interface WorkspaceOptions {
   device: Device;
@@ -46,8 +47,9 @@ export class Workspace {
   readonly userId: string;
   readonly issueActions: IssueActions;
   readonly mediaCache: MediaCache;
-  readonly status = createStore<SyncStatus>(() => ({
+  readonly status = createStore<SyncProgress>(() => ({
     pendingCount: 0,
+    uploadCount: 0,
     issueCount: 0,
     isOffline: false,
     isSyncing: false,
@@ -58,7 +60,6 @@ export class Workspace {
   readonly uploadProgress = createStore<Record<string, number | undefined>>(() => ({}));
 
   private requestController = new AbortController();
-  private readonly storageController = new AbortController();
   private readonly storage;
   private readonly context: SyncContext;
   private readonly organisations = new Map<string, OpenOrganisation>();
@@ -73,7 +74,8 @@ export class Workspace {
     const listOps = () => this.listStores().flatMap(({ queue }) => queue.list());
     this.userId = userId;
     this.mediaCache = createMediaCache({ device, client, userId });
-    this.storage = createAbortableStorage(device.storage, this.storageController.signal);
+    const isStopped = () => this.context.signal.aborted;
+    this.storage = createStoppableStorage(device.storage, isStopped);
     this.context = {
       client,
       device,
@@ -82,7 +84,14 @@ export class Workspace {
       notify,
       clock: new ServerClock(this.storage, getWorkspaceKeys(userId).clockOffset, getTime),
       backoff: new Backoff(getTime),
-      files: new QueueFiles({ device, userId, listOps, notify, mediaCache: this.mediaCache }),
+      files: new QueueFiles({
+        device,
+        userId,
+        listOps,
+        isStopped,
+        notify,
+        mediaCache: this.mediaCache,
+      }),
       reportUploadProgress: (recordId, progress) => {
         const { [recordId]: _previous, ...others } = this.uploadProgress.getState();
         const isRunning = progress !== undefined;
@@ -115,7 +124,10 @@ export class Workspace {
     });
   }
 
-  /** Aborts requests and sends none until `start`, so no op travels under another user's token. */
+  /**
+   * Ends requests and storage writes until `start`, so that no op travels under another user's
+   * token and no leftover work overwrites the keys of the user's next workspace.
+   */
   stop(): void {
     this.requestController.abort();
     this.triggers?.stop();
@@ -126,6 +138,7 @@ export class Workspace {
   readonly sync = coalesceTask(async () => {
     if (this.context.signal.aborted) return;
     this.status.setState({ isSyncing: true });
+    const reachabilityCheck = this.clearOfflineIfReachable();
     const outcome = await this.runCycle().catch((error: unknown): CycleOutcome => {
       const isFirstFailure = !this.status.getState().hasError;
       if (isFirstFailure && isDeviceError(error, 'storageFull')) {
@@ -133,6 +146,7 @@ export class Workspace {
       }
       return 'failed';
     });
+    await reachabilityCheck;
     this.status.setState({
       isSyncing: false,
       isOffline: outcome === 'offline',
@@ -173,7 +187,6 @@ export class Workspace {
   /** Stops, then deletes the user's records, queues and files from the phone. */
   async removeLocalData(): Promise<void> {
     this.stop();
-    this.storageController.abort();
     const { storage, files } = this.context.device;
     const storedKeys = await storage.getAllKeys();
     const prefix = getWorkspacePrefix(this.userId);
@@ -194,6 +207,14 @@ export class Workspace {
     for (const { queue } of stores) this.context.files.compressInBackground(queue, queue.list());
     return storedKeys;
   });
+
+  /** Runs beside the cycle, whose uploads can take minutes after the signal has returned. */
+  private async clearOfflineIfReachable(): Promise<void> {
+    const { client, signal } = this.context;
+    if (this.status.getState().isOffline && (await isServerReachable(client, signal))) {
+      this.status.setState({ isOffline: false });
+    }
+  }
 
   private async runCycle(): Promise<CycleOutcome> {
     await this.openStorage();
@@ -225,15 +246,8 @@ export class Workspace {
   }
 
   private handleQueueChange(): void {
-    let pendingCount = 0;
-    let issueCount = 0;
-    for (const { queue } of this.listStores()) {
-      const issueRoots = queue.findIssueRoots();
-      pendingCount += queue.list().length - issueRoots.size;
-      issueCount += new Set(issueRoots.values()).size;
-    }
     this.issues = undefined;
-    this.status.setState({ pendingCount, issueCount });
+    this.status.setState(countQueuedOps(this.listStores().map(({ queue }) => queue)));
   }
 }
 

@@ -1,3 +1,5 @@
+import type { SyncStatus } from '@/types/sync';
+
 import { createSyncedSite } from '../../test/builders/syncedSite';
 import {
   dropRequest,
@@ -8,6 +10,12 @@ import {
 } from '../../test/builders/testPhone';
 
 const MINUTE_MS = 60_000;
+
+function waitForStatus(phone: TestPhone, isExpected: (status: SyncStatus) => boolean) {
+  return new Promise<SyncStatus>((resolve) =>
+    phone.workspace.status.subscribe((status) => isExpected(status) && resolve(status)),
+  );
+}
 
 describe('work made offline', () => {
   it('delivers 600 photos with pins and notes once each, after a forced quit and a new sign-in', async () => {
@@ -114,6 +122,49 @@ describe('work made offline', () => {
     expect(await ownerPhone.listChildren('pinNote', pin.id)).toEqual([]);
     expect(listOnServer('pinNotes')).toEqual([]);
     expect(phone.listQueuedFiles()).toHaveLength(1);
+  });
+
+  it('is not overwritten by a compression that outlives a sign-out', async () => {
+    let reportStart = () => {};
+    let finishCompression = () => {};
+    const compressionStart = new Promise<void>((resolve) => (reportStart = resolve));
+    const compressionDelay = new Promise<void>((resolve) => (finishCompression = resolve));
+    const { server, account, phone, gallery, pin } = await createSyncedSite({
+      decorateDevice: (device) => ({
+        ...device,
+        images: {
+          compress: (...paths) =>
+            device.images
+              .compress(...paths)
+              .finally(reportStart)
+              .finally(() => compressionDelay),
+        },
+      }),
+    });
+    const shot = phone.takePhoto(gallery.id);
+    await compressionStart;
+    phone.workspace.stop();
+    const nextSession = new TestPhone({ server, account, disk: phone.disk });
+    await nextSession.actions.addNote(pin.id, 'After signing in again');
+
+    finishCompression();
+    await expect(shot).rejects.toThrow('stopped');
+    await nextSession.restart();
+
+    expect(nextSession.status.pendingCount).toBe(2);
+  });
+
+  it('stops reading as offline while its first upload is still running', async () => {
+    const { phone, gallery } = await createSyncedSite();
+    await phone.takePhoto(gallery.id);
+    phone.interceptor = dropRequest;
+    await phone.sync();
+    const onlineStatus = waitForStatus(phone, ({ isOffline }) => !isOffline);
+    phone.interceptor = interceptRoute('/media', (_request, send) => onlineStatus.then(send));
+
+    await phone.sync();
+
+    expect(await onlineStatus).toMatchObject({ isSyncing: true, uploadCount: 1 });
   });
 
   it('is sent for an organisation that the memberships no longer name', async () => {

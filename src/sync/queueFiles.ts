@@ -15,6 +15,7 @@ interface QueueFilesOptions {
   userId: string;
   /** The ops of all the user's organisations. */
   listOps(): QueuedOp[];
+  isStopped(): boolean;
   notify(notice: SyncNotice): void;
   mediaCache: Pick<MediaCache, 'adoptFile'>;
 }
@@ -77,6 +78,7 @@ export class QueueFiles {
     return this.limitCompression(async () => {
       const op = queue.get(opId);
       if (!op?.file?.needsCompression || op.failure) return;
+      if (this.options.isStopped()) throw new Error('The workspace is stopped');
       const path = await this.createPath('photo.jpg');
       try {
         const { width, height } = await this.options.device.images.compress(op.file.path, path);

@@ -9,6 +9,11 @@ export interface SyncStatus {
   lastSyncedAt: string | undefined;
 }
 
+export interface SyncProgress extends SyncStatus {
+  /** The pending changes whose file is not uploaded yet. */
+  uploadCount: number;
+}
+
 export type UploadState = 'local' | 'uploading' | 'uploaded' | 'failed';
 
 export interface UploadStatus {

@@ -1,6 +1,6 @@
 import { appendToGroup } from '@/sync/collections';
 import type { OpQueue } from '@/sync/opQueue';
-import { isCreateOf, isRejected, type Entity, type QueuedOp } from '@/sync/ops';
+import { awaitsUpload, isCreateOf, isRejected, type Entity, type QueuedOp } from '@/sync/ops';
 import type { FailureReason, SyncIssue, UnsentChange } from '@/types/sync';
 
 const ENTITY_NAMES: Record<Entity, string> = {
@@ -92,4 +92,14 @@ export function listSyncIssues(
       canAddToGallery: isRejected(root) && ops.some((op) => isCreateOf(op, 'photo')),
     };
   });
+}
+
+export function countQueuedOps(queues: readonly OpQueue[]) {
+  const pendingOps = queues.flatMap((queue) => queue.listPending());
+  const issueRoots = queues.flatMap((queue) => [...queue.findIssueRoots().values()]);
+  return {
+    pendingCount: pendingOps.length,
+    uploadCount: pendingOps.filter(awaitsUpload).length,
+    issueCount: new Set(issueRoots).size,
+  };
 }

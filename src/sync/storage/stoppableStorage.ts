@@ -1,12 +1,12 @@
 import type { KeyValueStorage } from '@/device/types';
 
-/** Refuses writes once `signal` aborts, so unfinished work cannot recreate removed data. */
-export function createAbortableStorage(
+/** Refuses writes while `isStopped` returns true. */
+export function createStoppableStorage(
   storage: KeyValueStorage,
-  signal: AbortSignal,
+  isStopped: () => boolean,
 ): KeyValueStorage {
   const write = (run: () => Promise<void>) =>
-    signal.aborted ? Promise.reject(new Error('The stored data has been removed')) : run();
+    isStopped() ? Promise.reject(new Error('The workspace is stopped')) : run();
 
   return {
     getItem: (key) => storage.getItem(key),
