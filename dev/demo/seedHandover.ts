@@ -68,6 +68,7 @@ export async function seedLinks(owner: ApiUser): Promise<void> {
   const clientLink = await createLink({ label: DEMO_LINK_LABELS.client, allowSignOff: true });
 
   const client = createLinkVisitor(owner.server.apiUrl, clientLink, 'Jo Okafor');
+  await client.view();
   await client.postComment({ text: 'Thanks for sending this. We collect the keys on the 29th.' });
   await client.postComment({ pinId: doorPinId, text: 'It catches the next door when opened.' });
   await client.postComment({
@@ -75,5 +76,6 @@ export async function seedLinks(owner: ApiUser): Promise<void> {
     text: 'Will the new tile be from the same batch?',
   });
   const trade = createLinkVisitor(owner.server.apiUrl, tradeLink, 'Dan, DK Kitchens');
+  await trade.view();
   await trade.reportFix(doorPinId, 'Both hinges replaced.', 'kitchen-units-fixed');
 }

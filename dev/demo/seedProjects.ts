@@ -1,4 +1,4 @@
-import { addDays, addMinutes, format, subDays, subHours } from 'date-fns';
+import { addDays, addMinutes, format, set, subDays, subHours } from 'date-fns';
 
 import type { ApiUser } from '../seed/apiUser';
 import { readDemoPhoto, type DemoPhotoName } from './photos';
@@ -11,6 +11,8 @@ type Defect = { title: string; trade: string; x: number; y: number };
 export async function seedProjects(team: Team): Promise<void> {
   const { owner, member } = team;
   const now = new Date();
+  // A gallery's history spans three hours, all of which must be in the past.
+  const latestMorning = set(subHours(now, 12), { hours: 9, minutes: 0 });
   // Galleries repeat the pictures, so each is uploaded once.
   const blobKeys = new Map<DemoPhotoName, string>();
 
@@ -61,7 +63,7 @@ export async function seedProjects(team: Team): Promise<void> {
   }
 
   async function seedGallery(projectId: string, { name, ageInDays, photos }: DemoGallery) {
-    const startedAt = subHours(subDays(now, ageInDays), 3);
+    const startedAt = subDays(latestMorning, ageInDays);
     const gallery = await owner.create('gallery', { projectId, name }, startedAt.toISOString());
     for (const [index, demoPhoto] of photos.entries()) {
       const { id, takenAt } = await seedPhoto(

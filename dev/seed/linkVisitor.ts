@@ -12,6 +12,7 @@ export function createLinkVisitor(
 ) {
   const client = createSeedClient(apiUrl);
   return {
+    view: () => sendRequest(client, 'get', '/s/{token}', { path: { token } }),
     postComment: (comment: Omit<Schemas['LinkCommentCreate'], 'name'>) =>
       sendRequest(client, 'post', '/s/{token}/comments', {
         path: { token },

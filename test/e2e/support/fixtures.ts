@@ -13,10 +13,10 @@ import { buildPreview, servePreview } from './previewBundle';
 
 /** With cold caches, the Go build and the bundle each take minutes. */
 const BUILD_TIMEOUT_MS = 600_000;
-/** Runs against `npm run dev` instead of a temporary server and a prebuilt bundle. */
-const usesDevStack = !!process.env.USE_DEV_STACK;
 
 interface WorkerFixtures {
+  /** Runs against `npm run dev` instead of a temporary server and a prebuilt bundle. */
+  usesDevStack: boolean;
   /** The Go server on a temporary database, and the origin of the preview. */
   stack: typeof DEV_ADDRESSES;
   /** The demo organisation, shared by all tests. To change it, use `createDemo`. */
@@ -40,8 +40,10 @@ interface TestFixtures {
 const generateDomain = () => `${randomUUID().slice(0, 8)}.example`;
 
 export const test = base.extend<TestFixtures, WorkerFixtures>({
+  usesDevStack: [!!process.env.USE_DEV_STACK, { scope: 'worker', option: true }],
+
   stack: [
-    async ({}, provide) => {
+    async ({ usesDevStack }, provide) => {
       if (usesDevStack) return provide(DEV_ADDRESSES);
       const preview = await servePreview();
       const { apiUrl, inboxUrl, stop } = await startGoServer({
@@ -54,10 +56,13 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
     { scope: 'worker', timeout: BUILD_TIMEOUT_MS },
   ],
 
-  demo: [async ({ stack }, provide) => provide(await seedDemo(stack)), { scope: 'worker' }],
+  demo: [
+    async ({ stack }, provide) => provide(await seedDemo(stack)),
+    { scope: 'worker', timeout: BUILD_TIMEOUT_MS },
+  ],
 
   previewUrl: [
-    async ({ stack }, provide) => {
+    async ({ stack, usesDevStack }, provide) => {
       if (!usesDevStack) await buildPreview();
       await provide(stack.previewUrl);
     },
