@@ -71,7 +71,7 @@ test('a page left open past the expiry renews its images and keeps its position'
   const lastPhoto = page.getByAltText('Site photo 30');
   // The server's clock is real, so the page's copy of the URLs is made to look old instead.
   await lastPhoto.evaluate((image: HTMLImageElement) => {
-    image.srcset = image.srcset.replaceAll(/expires=\d+/g, 'expires=1');
+    image.src = image.src.replace(/expires=\d+/, 'expires=1');
   });
 
   const refusal = page.waitForResponse((response) => response.status() === 403);
@@ -80,6 +80,18 @@ test('a page left open past the expiry renews its images and keeps its position'
 
   await expectLoaded(lastPhoto);
   await expect(lastPhoto).toBeInViewport();
+});
+
+test('a dense screen replaces a visible thumbnail with the larger image', async ({
+  browser,
+  createUser,
+}) => {
+  const page = await browser.newPage({ deviceScaleFactor: 3 });
+
+  await page.goto((await seedLinkedGallery(await createUser())).url);
+
+  await expect(page.getByAltText('Site photo 1')).toHaveJSProperty('naturalWidth', 1600);
+  await page.close();
 });
 
 test('200 photos transfer at most 100 KB and load lazily with no layout shift', async ({

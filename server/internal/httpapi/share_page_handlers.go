@@ -66,32 +66,50 @@ func (s *server) presentLinkError(ctx context.Context, err error) error {
 }
 
 func (s *server) GetLink(ctx context.Context, request api.GetLinkRequestObject) (api.GetLinkResponseObject, error) {
-	if getGinContext(ctx).NegotiateFormat(gin.MIMEHTML, gin.MIMEJSON) == gin.MIMEJSON {
-		view, err := s.visitLink(ctx)
-		return api.GetLink200JSONResponse(view), err
+	view, err := s.Links.LoadView(ctx, getLink(ctx))
+	if err == nil {
+		err = s.recordLinkView(ctx)
 	}
-	return s.renderLinkPage(ctx, func(view api.LinkView) ([]byte, error) {
-		return s.LinkPages.RenderGallery(view, buildNavigation(ctx, request.Params.View, request.Params.Filter))
-	})
+	if err != nil {
+		return nil, s.presentLinkError(ctx, err)
+	}
+	if getGinContext(ctx).NegotiateFormat(gin.MIMEHTML, gin.MIMEJSON) == gin.MIMEJSON {
+		return api.GetLink200JSONResponse(view), nil
+	}
+	document, err := s.LinkPages.RenderGallery(view, buildNavigation(ctx, request.Params.View, request.Params.Filter))
+	return linkPageResponse(document), err
 }
 
 func (s *server) GetLinkPhotoPage(ctx context.Context, request api.GetLinkPhotoPageRequestObject) (api.GetLinkPhotoPageResponseObject, error) {
+	view, err := s.Links.LoadPhotoView(ctx, getLink(ctx), request.PhotoID)
+	if err == nil {
+		err = s.recordLinkView(ctx)
+	}
+	if err != nil {
+		return nil, s.presentLinkError(ctx, err)
+	}
 	pinID := uuid.Nil
 	if request.Params.Pin != nil {
 		pinID = *request.Params.Pin
 	}
-	return s.renderLinkPage(ctx, func(view api.LinkView) ([]byte, error) {
-		return s.LinkPages.RenderPhoto(view, buildNavigation(ctx, request.Params.View, request.Params.Filter), request.PhotoID, pinID)
-	})
+	navigation := buildNavigation(ctx, request.Params.View, request.Params.Filter)
+	document, err := s.LinkPages.RenderPhoto(view, navigation, request.PhotoID, pinID)
+	if err != nil {
+		return nil, s.presentLinkError(ctx, err)
+	}
+	return linkPageResponse(document), nil
 }
 
 func (s *server) GetLinkSignOffPage(ctx context.Context, _ api.GetLinkSignOffPageRequestObject) (api.GetLinkSignOffPageResponseObject, error) {
 	if !getLink(ctx).AllowSignOff {
 		return nil, s.presentLinkError(ctx, share.ErrSignOffNotAllowed)
 	}
-	return s.renderLinkPage(ctx, func(view api.LinkView) ([]byte, error) {
-		return s.LinkPages.RenderSignOff(view, buildNavigation(ctx, nil, nil))
-	})
+	view, err := s.Links.LoadView(ctx, getLink(ctx))
+	if err != nil {
+		return nil, s.presentLinkError(ctx, err)
+	}
+	document, err := s.LinkPages.RenderSignOff(view, buildNavigation(ctx, nil, nil))
+	return linkPageResponse(document), err
 }
 
 // GetLinkAsset serves this build's file under any version, because during a deployment a page may
@@ -111,26 +129,11 @@ func (s *server) GetLinkAsset(ctx context.Context, request api.GetLinkAssetReque
 	}, nil
 }
 
-// visitLink records the view and returns what the link shows.
-func (s *server) visitLink(ctx context.Context) (api.LinkView, error) {
-	if !linkPreviewAgents.MatchString(getGinContext(ctx).Request.UserAgent()) {
-		if err := s.Links.RecordView(ctx, getLink(ctx)); err != nil {
-			return api.LinkView{}, err
-		}
+func (s *server) recordLinkView(ctx context.Context) error {
+	if linkPreviewAgents.MatchString(getGinContext(ctx).Request.UserAgent()) {
+		return nil
 	}
-	return s.Links.LoadView(ctx, getLink(ctx))
-}
-
-func (s *server) renderLinkPage(ctx context.Context, render func(view api.LinkView) ([]byte, error)) (linkPageResponse, error) {
-	view, err := s.visitLink(ctx)
-	if err != nil {
-		return nil, s.presentLinkError(ctx, err)
-	}
-	document, err := render(view)
-	if err != nil {
-		return nil, s.presentLinkError(ctx, err)
-	}
-	return document, nil
+	return s.Links.RecordView(ctx, getLink(ctx))
 }
 
 func buildNavigation(ctx context.Context, tab *api.LinkTab, filter *api.LinkFilter) page.Navigation {

@@ -30,7 +30,7 @@ type Download struct {
 
 // PreparePhotoDownload returns one photo at full size, without its metadata.
 func (s *Service) PreparePhotoDownload(ctx context.Context, link Link, photoID uuid.UUID) (Download, error) {
-	view, rows, err := s.loadDownloadableView(ctx, link)
+	rows, err := s.loadDownloadableRows(ctx, link)
 	if err != nil {
 		return Download{}, err
 	}
@@ -43,18 +43,20 @@ func (s *Service) PreparePhotoDownload(ctx context.Context, link Link, photoID u
 	if err := s.media.WriteWithoutMetadata(ctx, link.OrgID, rows.photos[index].BlobKey, &content); err != nil {
 		return Download{}, err
 	}
-	return Download{FileName: formatPhotoFileName(view.Photos[index], index), Write: func(output io.Writer) error {
+	writePhoto := func(output io.Writer) error {
 		_, err := content.WriteTo(output)
 		return err
-	}}, nil
+	}
+	return Download{FileName: formatPhotoFileName(buildView(link, rows).Photos[index], index), Write: writePhoto}, nil
 }
 
 // PrepareArchive returns a ZIP of every photo, which Write streams one photo at a time.
 func (s *Service) PrepareArchive(ctx context.Context, link Link) (Download, error) {
-	view, rows, err := s.loadDownloadableView(ctx, link)
+	rows, err := s.loadDownloadableRows(ctx, link)
 	if err != nil {
 		return Download{}, err
 	}
+	view := buildView(link, rows)
 	writeArchive := func(output io.Writer) error {
 		archive := zip.NewWriter(output)
 		for index, photo := range view.Photos {
@@ -71,13 +73,11 @@ func (s *Service) PrepareArchive(ctx context.Context, link Link) (Download, erro
 	return Download{FileName: sanitiseFileName(linkview.FormatScopeName(view) + " photos.zip"), Write: writeArchive}, nil
 }
 
-// loadDownloadableView returns a view without URLs and its rows, whose photos are in the same order.
-func (s *Service) loadDownloadableView(ctx context.Context, link Link) (api.LinkView, linkRows, error) {
+func (s *Service) loadDownloadableRows(ctx context.Context, link Link) (linkRows, error) {
 	if !link.AllowDownload {
-		return api.LinkView{}, linkRows{}, errDownloadsOff
+		return linkRows{}, errDownloadsOff
 	}
-	rows, err := loadRows(s.db.WithContext(ctx), link)
-	return buildView(link, rows), rows, err
+	return loadRows(s.db.WithContext(ctx), link)
 }
 
 // formatPhotoFileName returns a name such as "Flat 1 002 Bathroom.jpg". The number is the one on the

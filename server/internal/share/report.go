@@ -36,7 +36,7 @@ type ReportBuilder interface {
 // PrepareReport builds the link's PDF, or returns ErrReportsBusy. The PDF is never stored, so it
 // cannot show what the link has stopped showing. The caller must call Write, which releases it.
 func (s *Service) PrepareReport(ctx context.Context, link Link) (Download, error) {
-	view, rows, err := s.loadDownloadableView(ctx, link)
+	rows, err := s.loadDownloadableRows(ctx, link)
 	if err != nil {
 		return Download{}, err
 	}
@@ -44,6 +44,10 @@ func (s *Service) PrepareReport(ctx context.Context, link Link) (Download, error
 		return Download{}, ErrReportsBusy
 	}
 	defer s.reportSlots.Release(1)
+	if err := rows.loadDetails(s.db.WithContext(ctx), link); err != nil {
+		return Download{}, err
+	}
+	view := buildView(link, rows)
 
 	// A temporary file keeps a slow download from holding a slot or the document's memory.
 	file, err := os.CreateTemp("", "snaglens-link-report-*.pdf")

@@ -65,6 +65,7 @@ type linkRows struct {
 	signOffs  []api.LinkSignOff
 }
 
+// loadRows reads all but the details of the photos, which loadDetails adds.
 func loadRows(db *gorm.DB, link Link) (linkRows, error) {
 	var rows linkRows
 	err := errors.Join(
@@ -75,14 +76,6 @@ func loadRows(db *gorm.DB, link Link) (linkRows, error) {
 			pin_tasks.title, pin_tasks.room, pin_tasks.trade, pin_tasks.due_date, pin_tasks.priority,
 			GREATEST(pins.server_changed_at, pin_tasks.server_changed_at) AS changed_at, `+model.SnagStateSQL+" AS state").
 			Order("pins.number").Find(&rows.pins).Error,
-		link.selectStrokes(db).Select("strokes.photo_id, strokes.colour, strokes.width, strokes.points").
-			Order("strokes.created_at, strokes.server_changed_at").Find(&rows.strokes).Error,
-		link.selectNotes(db).Joins("LEFT JOIN users ON users.id = pin_notes.author_user_id").
-			Select(`pin_notes.id, pin_notes.pin_id, COALESCE(pin_notes.client_name, users.display_name) AS name,
-			pin_notes.text, pin_notes.source, pin_notes.reports_fix, pin_notes.rejects_fix, pin_notes.created_at`).
-			Order("pin_notes.created_at, pin_notes.server_changed_at").Find(&rows.notes).Error,
-		link.selectFixPhotos(db).Select("attachments.id, attachments.pin_id, attachments.blob_key").
-			Order("attachments.server_changed_at").Find(&rows.fixPhotos).Error,
 		link.selectOwnRows(db, "gallery_comments").Where("NOT deleted").
 			Select("id, client_name AS name, text, 'client' AS source, created_at").
 			Order("server_changed_at").Find(&rows.comments).Error,
@@ -94,6 +87,24 @@ func loadRows(db *gorm.DB, link Link) (linkRows, error) {
 	}
 	sortByGalleryName(rows.photos)
 	return rows, nil
+}
+
+// loadDetails reads the strokes, notes and fix photos of the photos that scopes leave.
+func (rows *linkRows) loadDetails(db *gorm.DB, link Link, scopes ...func(*gorm.DB) *gorm.DB) error {
+	err := errors.Join(
+		link.selectStrokes(db).Scopes(scopes...).Select("strokes.photo_id, strokes.colour, strokes.width, strokes.points").
+			Order("strokes.created_at, strokes.server_changed_at").Find(&rows.strokes).Error,
+		link.selectNotes(db).Scopes(scopes...).Joins("LEFT JOIN users ON users.id = pin_notes.author_user_id").
+			Select(`pin_notes.id, pin_notes.pin_id, COALESCE(pin_notes.client_name, users.display_name) AS name,
+			pin_notes.text, pin_notes.source, pin_notes.reports_fix, pin_notes.rejects_fix, pin_notes.created_at`).
+			Order("pin_notes.created_at, pin_notes.server_changed_at").Find(&rows.notes).Error,
+		link.selectFixPhotos(db).Scopes(scopes...).Select("attachments.id, attachments.pin_id, attachments.blob_key").
+			Order("attachments.server_changed_at").Find(&rows.fixPhotos).Error,
+	)
+	if err != nil {
+		return fmt.Errorf("load photo details of link %s: %w", link.ID, err)
+	}
+	return nil
 }
 
 // sortByGalleryName puts "Flat 2" before "Flat 10" and keeps the order within each gallery.

@@ -6,6 +6,7 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/oapi-codegen/runtime/types"
+	"gorm.io/gorm"
 
 	"snaglens/server/api"
 	"snaglens/server/internal/model"
@@ -13,20 +14,33 @@ import (
 
 // LoadView returns everything that link shows, with freshly signed image URLs.
 func (s *Service) LoadView(ctx context.Context, link Link) (api.LinkView, error) {
-	rows, err := loadRows(s.db.WithContext(ctx), link)
+	return s.loadView(ctx, link)
+}
+
+// LoadPhotoView is LoadView with the strokes, pin comments and fix photos of only photoID.
+func (s *Service) LoadPhotoView(ctx context.Context, link Link, photoID uuid.UUID) (api.LinkView, error) {
+	return s.loadView(ctx, link, func(query *gorm.DB) *gorm.DB { return query.Where("photos.id = ?", photoID) })
+}
+
+func (s *Service) loadView(ctx context.Context, link Link, detailScopes ...func(*gorm.DB) *gorm.DB) (api.LinkView, error) {
+	db := s.db.WithContext(ctx)
+	rows, err := loadRows(db, link)
 	if err != nil {
 		return api.LinkView{}, err
 	}
+	if err := rows.loadDetails(db, link, detailScopes...); err != nil {
+		return api.LinkView{}, err
+	}
 	view := buildView(link, rows)
-	_, view.ListDigest, err = encodeSnapshot(view)
-	if err != nil {
+	if _, view.ListDigest, err = encodeSnapshot(view); err != nil {
 		return api.LinkView{}, err
 	}
 	s.addURLs(&view, link)
 	return view, nil
 }
 
-// buildView copies the allowed fields of link and rows. The result has no URLs and no ListDigest.
+// buildView copies the allowed fields of link and rows. The photos keep the order of rows. The
+// result has no URLs and no ListDigest.
 func buildView(link Link, rows linkRows) api.LinkView {
 	view := api.LinkView{
 		OrganisationName: link.OrganisationName,

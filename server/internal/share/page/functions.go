@@ -37,7 +37,6 @@ func buildTemplateFunctions(loadedAssets assets) template.FuncMap {
 		"formatCropClasses": formatCropClasses,
 		"formatInitials":    formatInitials,
 		"formatPercentage":  formatPercentage,
-		"formatSourceSet":   formatSourceSet,
 		"formatState":       func(state api.SnagState) string { return stateLabels[state] },
 		"formatStrokePath":  formatStrokePath,
 		"formatTimestamp":   func(value time.Time) string { return value.UTC().Format(time.RFC3339) },

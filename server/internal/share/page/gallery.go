@@ -25,7 +25,7 @@ func (r *Renderer) RenderGallery(view api.LinkView, navigation Navigation) ([]by
 	photos := buildPhotoItems(view, navigation)
 	listedPhotos := filterPhotoItems(photos, navigation)
 	if len(listedPhotos) > 0 {
-		listedPhotos[0].IsPriority = true
+		listedPhotos[0].IsFirst = true
 	}
 	data := galleryPage{
 		layout:       buildLayout(view, navigation, "galleryPage.js"),

@@ -13,9 +13,6 @@ const (
 	// drawingLongEdge makes one SVG unit a thousandth of the long edge, the unit of stroke widths.
 	drawingLongEdge = 1000
 
-	thumbnailLongEdge = 480
-	displayLongEdge   = 1600
-
 	// cropScale and cropStepCount match `.crop` in the stylesheet.
 	cropScale     = 2
 	cropStepCount = 4
@@ -33,12 +30,6 @@ func scalePhoto(photo api.LinkPhoto, longEdge int) size {
 		Width:  max(int(math.Round(float64(photo.Width)*scale)), 1),
 		Height: max(int(math.Round(float64(photo.Height)*scale)), 1),
 	}
-}
-
-func formatSourceSet(photo api.LinkPhoto) string {
-	return fmt.Sprintf("%s %dw, %s %dw",
-		photo.ThumbnailURL, scalePhoto(photo, thumbnailLongEdge).Width,
-		photo.DisplayURL, scalePhoto(photo, displayLongEdge).Width)
 }
 
 func formatViewBox(photo api.LinkPhoto) string {

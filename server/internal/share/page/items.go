@@ -18,10 +18,8 @@ type photoItem struct {
 	URL    string
 	Totals linkview.Totals
 	Snags  []snagItem
-	// IsPriority marks the one image that loads at once.
-	IsPriority bool
-	// Sizes is the `sizes` attribute of the image.
-	Sizes string
+	// IsFirst marks the one tile whose image is not loaded lazily.
+	IsFirst bool
 }
 
 // snagItem is a pin with what a row or a panel shows of its photo.
@@ -34,12 +32,6 @@ type snagItem struct {
 	Location []string
 }
 
-const (
-	tileSizes = "(min-width: 1024px) 380px, (min-width: 600px) 46vw, 90vw"
-	// viewerSizes selects the display rendition on every screen, because the viewer zooms.
-	viewerSizes = "1600px"
-)
-
 func buildPhotoItems(view api.LinkView, navigation Navigation) []photoItem {
 	items := make([]photoItem, len(view.Photos))
 	for index, photo := range view.Photos {
@@ -50,7 +42,6 @@ func buildPhotoItems(view api.LinkView, navigation Navigation) []photoItem {
 			URL:       navigation.BuildPhotoURL(photo.ID),
 			Totals:    linkview.CountSnags(photo),
 			Snags:     buildSnagItems(view, photo, navigation),
-			Sizes:     tileSizes,
 		}
 	}
 	return items

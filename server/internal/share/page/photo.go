@@ -43,8 +43,6 @@ func (r *Renderer) RenderPhoto(view api.LinkView, navigation Navigation, photoID
 		Filmstrip:     sequence[max(index-filmstripRadius, 0):min(index+filmstripRadius+1, len(sequence))],
 	}
 	data.Photo.Snags = moveToFront(data.Photo.Snags, data.SelectedPinID)
-	data.Photo.IsPriority = true
-	data.Photo.Sizes = viewerSizes
 	data.PhotoDownloadURL = data.Photo.DownloadURL
 	data.Head.Title = data.Photo.Label + " · " + data.Head.Title
 	if index > 0 {

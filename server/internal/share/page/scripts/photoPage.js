@@ -9,7 +9,7 @@ import { createZoom } from './zoom.js';
 
 const viewport = getElement('#viewport', HTMLElement);
 const photo = getElement('#zoom-target', HTMLElement);
-const image = getElement('img', HTMLImageElement, photo);
+const image = getElement('#display-image', HTMLImageElement);
 const zoomInButton = getElement('#zoom-in', HTMLButtonElement);
 const zoomOutButton = getElement('#zoom-out', HTMLButtonElement);
 

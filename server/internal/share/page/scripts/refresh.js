@@ -39,14 +39,11 @@ async function replaceImageUrls() {
   const currentPage = await fetchCurrentPage();
   for (const image of findElements('img[id]', HTMLImageElement)) {
     const currentImage = currentPage?.getElementById(image.id);
-    if (!currentImage || isLoaded(image)) continue;
-    for (const attributeName of ['srcset', 'src']) {
-      const value = currentImage.getAttribute(attributeName);
-      // Setting an unchanged URL would retry a broken image for ever.
-      if (value && value !== image.getAttribute(attributeName)) {
-        image.setAttribute(attributeName, value);
-      }
-    }
+    if (!currentImage) continue;
+    if (image.dataset.displaySrc) image.dataset.displaySrc = currentImage.dataset.displaySrc;
+    const currentUrl = currentImage.getAttribute('src') ?? '';
+    // Setting an unchanged URL would retry a broken image for ever.
+    if (!isLoaded(image) && currentUrl !== image.getAttribute('src')) image.src = currentUrl;
   }
 }
 

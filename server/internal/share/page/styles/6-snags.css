@@ -13,7 +13,6 @@
 
 .photo > img {
   border-radius: var(--photo-radius);
-  background: var(--photo-background);
   color: transparent;
 }
 

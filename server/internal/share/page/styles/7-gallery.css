@@ -58,7 +58,6 @@
 
 .tile {
   --photo-radius: 16px;
-  --photo-background: var(--surface);
   --marker-scale: 0.85;
   scroll-margin-block: 20vh;
 }
@@ -73,12 +72,31 @@
 }
 
 .tile-frame {
-  --photo-max-height: 134cqw;
-  display: grid;
-  place-content: center;
+  position: relative;
+  display: block;
+  aspect-ratio: 4 / 3;
   border-radius: var(--photo-radius);
   background: var(--surface);
-  container-type: inline-size;
+}
+
+.tile-portrait .tile-frame {
+  aspect-ratio: 3 / 4;
+}
+
+/* Off-screen tiles skip layout. That also clips, so the canvas has room for markers at the edges. */
+.tile-canvas {
+  position: absolute;
+  inset: -44px -20px;
+  display: grid;
+  place-content: center;
+  padding: 44px 20px;
+  container-type: size;
+  content-visibility: auto;
+  pointer-events: none;
+}
+
+.tile-canvas img {
+  pointer-events: auto;
 }
 
 .tile-caption {
@@ -128,8 +146,7 @@
     gap: 28px 20px;
   }
 
-  .tile-frame {
-    --photo-max-height: 75cqw;
+  .tile-portrait .tile-frame {
     aspect-ratio: 4 / 3;
   }
 

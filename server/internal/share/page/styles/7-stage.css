@@ -5,7 +5,6 @@
 
 .stage {
   --photo-radius: 0;
-  --photo-background: var(--viewer-control);
   position: relative;
   display: flex;
   flex-direction: column;
@@ -53,6 +52,10 @@
 
 .stage-controls > * {
   z-index: 1;
+}
+
+#placeholder {
+  background: var(--viewer-control);
 }
 
 .viewport.is-zoomed {

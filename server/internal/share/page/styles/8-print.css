@@ -53,9 +53,14 @@
     --marker-scale: 0.7;
   }
 
-  .tile-frame {
-    --photo-max-height: 75cqw;
+  .tile-portrait .tile-frame {
     aspect-ratio: 4 / 3;
+  }
+
+  .tile-canvas {
+    inset: 0;
+    padding: 0;
+    content-visibility: visible;
   }
 
   .print-legend {

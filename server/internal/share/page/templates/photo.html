@@ -41,7 +41,9 @@
   </div>
   <div class="viewport" id="viewport">
     <div class="photo" id="zoom-target">
-      {{template "photoLayers" .Photo}}
+      <img id="placeholder" src="{{.Photo.ThumbnailURL}}" alt="" fetchpriority="high">
+      <img id="display-image" src="{{.Photo.DisplayURL}}" alt="Site photo {{.Photo.Number}}">
+      {{template "drawing" .Photo.LinkPhoto}}
       <svg class="pins" id="pins" role="group" aria-label="Pins" data-region>
         {{- range .Photo.Snags}}
         <svg x="{{formatPercentage .X}}" y="{{formatPercentage .Y}}">

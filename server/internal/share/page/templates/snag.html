@@ -1,9 +1,8 @@
 {{/* The drawing is laid out before the image loads, so it gives the photo its size. */}}
-{{define "photoLayers" -}}
-{{- $size := scalePhoto .LinkPhoto 4000 -}}
-<img id="image-{{.ID}}" src="{{.ThumbnailURL}}" srcset="{{formatSourceSet .LinkPhoto}}" sizes="{{.Sizes}}" alt="Site photo {{.Number}}" {{if .IsPriority}}fetchpriority="high"{{else}}loading="lazy"{{end}} draggable="false">
-<svg class="drawing" width="{{$size.Width}}" height="{{$size.Height}}" viewBox="{{formatViewBox .LinkPhoto}}" aria-hidden="true">
-  {{- range .Strokes}}<path d="{{formatStrokePath $.LinkPhoto .}}" stroke="{{.Colour}}" stroke-width="{{.Width}}"/>{{end -}}
+{{define "drawing" -}}
+{{- $size := scalePhoto . 4000 -}}
+<svg class="drawing" width="{{$size.Width}}" height="{{$size.Height}}" viewBox="{{formatViewBox .}}" aria-hidden="true">
+  {{- range .Strokes}}<path d="{{formatStrokePath $ .}}" stroke="{{.Colour}}" stroke-width="{{.Width}}"/>{{end -}}
 </svg>
 {{- end}}
 

@@ -24,12 +24,13 @@
 {{define "tile"}}
 <li class="tile{{if gt .Height .Width}} tile-portrait{{end}}" id="photo-{{.ID}}">
 <a href="{{.URL}}">
-<span class="tile-frame"><span class="photo">
-{{template "photoLayers" .}}
+<span class="tile-frame"><span class="tile-canvas"><span class="photo">
+<img id="image-{{.ID}}" src="{{.ThumbnailURL}}" data-display-src="{{.DisplayURL}}" alt="Site photo {{.Number}}" {{if .IsFirst}}fetchpriority="high"{{else}}loading="lazy"{{end}}>
+{{template "drawing" .LinkPhoto}}
 <svg class="pins" aria-hidden="true">
 {{- range .Snags}}<svg x="{{formatPercentage .X}}" y="{{formatPercentage .Y}}">{{template "marker" .}}</svg>{{end -}}
 </svg>
-</span></span>
+</span></span></span>
 <span class="tile-caption"><bdi>{{.Label}}</bdi>
 {{- if .Totals.OpenCount}} · {{.Totals.OpenCount}} open{{else if .Totals.SnagCount}} · All resolved{{end -}}
 </span>
