@@ -2,13 +2,10 @@
 package app
 
 import (
-	"context"
-
-	"github.com/google/uuid"
-
 	"snaglens/server/internal/account"
 	"snaglens/server/internal/activitymail"
 	"snaglens/server/internal/auth"
+	"snaglens/server/internal/certificate"
 	"snaglens/server/internal/changefeed"
 	"snaglens/server/internal/database"
 	"snaglens/server/internal/health"
@@ -16,8 +13,10 @@ import (
 	"snaglens/server/internal/jobs"
 	"snaglens/server/internal/media"
 	"snaglens/server/internal/organisation"
+	"snaglens/server/internal/projectexport"
 	"snaglens/server/internal/purge"
 	"snaglens/server/internal/recordsync"
+	"snaglens/server/internal/report"
 	"snaglens/server/internal/share"
 	"snaglens/server/internal/share/page"
 )
@@ -58,13 +57,29 @@ func (a *App) wireServices(options Options) error {
 	a.Jobs.Handle(media.TaskBuildRenditions, mediaService.BuildRenditions)
 	a.Jobs.Schedule(media.TaskPurgeIncompleteFiles, jobs.EveryHour, mediaService.PurgeIncompleteFiles)
 
+	reports := report.NewService(report.Dependencies{DB: a.DB, Writer: writer, Media: mediaService, Queue: a.Jobs, Now: options.Now})
+	a.Jobs.Handle(report.TaskBuild, reports.Build)
+	a.Jobs.Schedule(report.TaskRecover, jobs.EveryMinute, reports.RecoverStalled)
+	a.Jobs.Schedule(report.TaskPurge, jobs.EveryHour, reports.PurgeExpired)
+
+	certificates := certificate.NewService(certificate.Dependencies{
+		DB:     a.DB,
+		Writer: writer,
+		Media:  mediaService,
+		Queue:  a.Jobs,
+		Mailer: options.Mailer,
+		Now:    options.Now,
+	})
+	a.Jobs.Handle(certificate.TaskIssue, certificates.Issue)
+	a.Jobs.Schedule(certificate.TaskRequeue, jobs.EveryFiveMinutes, certificates.RequeuePending)
+
 	syncService, err := recordsync.NewService(recordsync.Dependencies{
 		DB:                 a.DB,
 		Writer:             writer,
 		Now:                options.Now,
 		Logger:             options.Logger,
 		PublicURL:          settings.PublicURL,
-		RequestCertificate: func(context.Context, uuid.UUID, uuid.UUID) {},
+		RequestCertificate: certificates.Request,
 	})
 	if err != nil {
 		return err
@@ -77,7 +92,8 @@ func (a *App) wireServices(options Options) error {
 		Media:              mediaService,
 		Now:                options.Now,
 		SecretKey:          settings.SecretKey,
-		RequestCertificate: func(context.Context, uuid.UUID, uuid.UUID) {},
+		ReportBuilder:      reports,
+		RequestCertificate: certificates.Request,
 	})
 	linkPages, err := page.NewRenderer()
 	if err != nil {
@@ -92,11 +108,13 @@ func (a *App) wireServices(options Options) error {
 		Accounts:      account.NewService(a.DB, writer, options.Now),
 		Auth:          authService,
 		Changes:       changes,
+		Exports:       projectexport.NewService(a.DB, mediaService, reports),
 		Health:        health.NewService(a.DB, settings.MediaDir),
 		LinkPages:     linkPages,
 		Links:         links,
 		Media:         mediaService,
 		Organisations: organisations,
+		Reports:       reports,
 		Sync:          syncService,
 	}
 	return nil

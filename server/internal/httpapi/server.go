@@ -13,7 +13,9 @@ import (
 	"snaglens/server/internal/health"
 	"snaglens/server/internal/media"
 	"snaglens/server/internal/organisation"
+	"snaglens/server/internal/projectexport"
 	"snaglens/server/internal/recordsync"
+	"snaglens/server/internal/report"
 	"snaglens/server/internal/share"
 	"snaglens/server/internal/share/page"
 )
@@ -23,11 +25,13 @@ type Services struct {
 	Accounts      *account.Service
 	Auth          *auth.Service
 	Changes       *changefeed.Hub
+	Exports       *projectexport.Service
 	Health        *health.Service
 	LinkPages     *page.Renderer
 	Links         *share.Service
 	Media         *media.Service
 	Organisations *organisation.Service
+	Reports       *report.Service
 	Sync          *recordsync.Service
 }
 
