@@ -29,7 +29,7 @@ test('sync issues', async ({ openPhone, createUser }) => {
   const uploadGate = new Promise<void>((resolve) => (releaseUploads = resolve));
   await page.route('**/media', (route) => uploadGate.then(() => route.continue()));
   await phone.setOffline(false);
-  await expect(page.getByText(/^Sending/)).toBeVisible();
+  await expect(page.getByText(/^Uploading/)).toBeVisible();
   await captureScreen(page, 'sync-issues-sending');
 
   releaseUploads();

@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode, Ref } from 'react';
-import { ScrollView, View, type DimensionValue, type LayoutChangeEvent } from 'react-native';
+import { ScrollView, View, type DimensionValue } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,6 +8,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { colors, radii } from '@/constants/theme';
 
+import { Divider } from './Divider';
 import { IconButton } from './IconButton';
 import { Notice } from './Notice';
 import { Text } from './Text';
@@ -24,7 +25,7 @@ export interface SheetPanelProps {
   /** The heading, and the dialog's accessible name. */
   title: string;
   subtitle?: string;
-  /** Replaces the heading row, Close button included. */
+  /** Replaces the title and subtitle beside the Close button. */
   header?: ReactNode;
   /** Stays below the body and above the keyboard. */
   footer?: ReactNode;
@@ -34,7 +35,6 @@ export interface SheetPanelProps {
   /** Turn off when `children` is a list that scrolls by itself; the body then has no padding. */
   isScrollable?: boolean;
   scrollViewRef?: Ref<ScrollView>;
-  onLayout?: (event: LayoutChangeEvent) => void;
   onClose: () => void;
   children?: ReactNode;
 }
@@ -48,10 +48,10 @@ export function SheetPanel({
   height,
   isScrollable = true,
   scrollViewRef,
-  onLayout,
   onClose,
   children,
 }: SheetPanelProps) {
+  const hasFooter = errorMessage !== undefined || Boolean(footer);
   const insets = useSafeAreaInsets();
   const dragOffset = useSharedValue(0);
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
@@ -67,23 +67,24 @@ export function SheetPanel({
     <Animated.View
       role="dialog"
       aria-label={title}
-      onLayout={onLayout}
       style={[PANEL_STYLE, { height, paddingBottom: insets.bottom + 12 }, dragStyle]}
     >
       <GestureDetector gesture={drag}>
         <View collapsable={false} className="px-page pb-3">
           <View className="my-2 h-1 w-9 self-center rounded-pill bg-track" />
-          {header ?? (
-            <View className="flex-row items-center gap-3 pb-1">
-              <View className="flex-1 gap-0.5">
-                <Text variant="title" role="heading" numberOfLines={2}>
-                  {title}
-                </Text>
-                {subtitle !== undefined && <Text variant="caption">{subtitle}</Text>}
-              </View>
-              <IconButton icon={X} label="Close" onPress={onClose} />
+          <View className="flex-row items-center gap-2 pb-1">
+            <View className="flex-1 gap-0.5">
+              {header ?? (
+                <>
+                  <Text variant="title" role="heading" numberOfLines={2}>
+                    {title}
+                  </Text>
+                  {subtitle !== undefined && <Text variant="caption">{subtitle}</Text>}
+                </>
+              )}
             </View>
-          )}
+            <IconButton icon={X} label="Close" onPress={onClose} />
+          </View>
         </View>
       </GestureDetector>
       {isScrollable ? (
@@ -97,7 +98,8 @@ export function SheetPanel({
       ) : (
         <View className="shrink grow">{children}</View>
       )}
-      {(errorMessage !== undefined || Boolean(footer)) && (
+      {hasFooter && height !== undefined && <Divider />}
+      {hasFooter && (
         <View className="gap-2 px-page pt-3">
           {errorMessage !== undefined && <Notice tone="danger" message={errorMessage} />}
           {footer}

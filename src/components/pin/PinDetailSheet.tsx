@@ -1,8 +1,6 @@
-import X from 'lucide-react-native/icons/x';
 import { useRef, useState } from 'react';
 import type { ScrollView } from 'react-native';
 
-import { IconButton } from '@/components/common/IconButton';
 import { Notice } from '@/components/common/Notice';
 import { Sheet } from '@/components/common/Sheet';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
@@ -65,7 +63,6 @@ export function PinDetailSheet({ isVisible, snag, isDeleted, onClose }: PinDetai
       header={
         <PinHeader snag={snag}>
           {!isDeleted && <PinMenu snag={snag} permissions={permissions} onDelete={onClose} />}
-          {!hasDraft && <IconButton icon={X} label="Close" onPress={onClose} />}
         </PinHeader>
       }
       footer={

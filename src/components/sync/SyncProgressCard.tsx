@@ -8,35 +8,56 @@ import { formatCount } from '@/utils/format';
 
 /** Says what the queue is doing. Renders nothing while it is empty and the server is reachable. */
 export function SyncProgressCard({ status }: { status: SyncStatus }) {
-  const { pendingCount, isOffline, hasError } = status;
-  const [totalCount, setTotalCount] = useState(pendingCount);
-  if (pendingCount > totalCount || (pendingCount === 0 && totalCount > 0))
-    setTotalCount(pendingCount);
+  const { pendingCount, uploadCount, isOffline, hasError } = status;
+  const isStalled = isOffline || hasError;
+  if (!isStalled && pendingCount === 0) return null;
 
-  if (isOffline || hasError) {
-    const fallbackTitle = isOffline ? "You're offline" : "The last sync didn't finish";
-    return (
-      <Card className="mx-page mb-2.5 mt-1 gap-1 p-4">
-        <Text weight="semibold">
-          {pendingCount > 0 ? `${formatCount(pendingCount, 'change')} waiting` : fallbackTitle}
-        </Text>
-        <Text variant="caption">
-          {isOffline
-            ? 'Keep working. Everything is saved on this phone and is sent when you have signal.'
-            : 'Your work is safe on this phone. Snaglens will try again by itself.'}
-        </Text>
-      </Card>
-    );
-  }
-  if (pendingCount === 0) return null;
-
-  const sentCount = totalCount - pendingCount;
   return (
-    <Card className="mx-page mb-2.5 mt-1 gap-3 p-4">
-      <Text weight="semibold">
-        Sending {sentCount + 1} of {formatCount(totalCount, 'change')}
-      </Text>
-      <ProgressBar label="Changes sent" progress={sentCount / totalCount} />
+    <Card className="mx-page mb-2.5 mt-1 gap-2 p-4">
+      {isStalled && <StalledQueue status={status} />}
+      {!isStalled && uploadCount > 0 && (
+        <QueueProgress verb="Uploading" noun="file" remainingCount={uploadCount} />
+      )}
+      {!isStalled && uploadCount === 0 && (
+        <QueueProgress verb="Sending" noun="change" remainingCount={pendingCount} />
+      )}
     </Card>
+  );
+}
+
+function StalledQueue({ status: { pendingCount, isOffline } }: { status: SyncStatus }) {
+  const emptyTitle = isOffline ? "You're offline" : "The last sync didn't finish";
+  return (
+    <>
+      <Text weight="semibold">
+        {pendingCount > 0 ? `${formatCount(pendingCount, 'change')} waiting` : emptyTitle}
+      </Text>
+      <Text variant="caption">
+        {isOffline
+          ? 'Keep working. Everything is saved on this phone and is sent when you have signal.'
+          : 'Your work is safe on this phone. Snaglens will try again by itself.'}
+      </Text>
+    </>
+  );
+}
+
+interface QueueProgressProps {
+  verb: string;
+  noun: string;
+  remainingCount: number;
+}
+
+/** The total is the largest `remainingCount` since the component mounted. */
+function QueueProgress({ verb, noun, remainingCount }: QueueProgressProps) {
+  const [totalCount, setTotalCount] = useState(remainingCount);
+  if (remainingCount > totalCount) setTotalCount(remainingCount);
+  const doneCount = totalCount - remainingCount;
+  return (
+    <>
+      <Text weight="semibold">
+        {verb} {doneCount + 1} of {formatCount(totalCount, noun)}
+      </Text>
+      <ProgressBar label={verb} progress={doneCount / totalCount} />
+    </>
   );
 }
