@@ -6,7 +6,6 @@ import (
 
 	"github.com/gin-gonic/gin"
 
-	"snaglens/server/api"
 	"snaglens/server/internal/account"
 	"snaglens/server/internal/auth"
 	"snaglens/server/internal/changefeed"
@@ -37,12 +36,11 @@ type Services struct {
 
 // server implements api.StrictServerInterface, with one *_handlers.go file per subject.
 type server struct {
-	api.StrictServerInterface
 	Services
 	now func() time.Time
 }
 
-// registerRoutes adds every route. A route outside the contract is public and is not validated.
+// registerRoutes adds the routes of the contract. Only those have a body limit, so add no other.
 func (s *server) registerRoutes(engine *gin.Engine) {
 	engine.Use(s.resolveLink)
 	registerContractRoutes(engine, s)
