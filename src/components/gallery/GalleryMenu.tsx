@@ -49,7 +49,7 @@ export function GalleryMenu({ gallery, hasPhotos, onSelectPhotos }: GalleryMenuP
             onPress: () => navigation.navigate('SignOff', scope),
           },
           hasSignOffs && {
-            label: 'Sign-off history',
+            label: 'Past sign-offs',
             icon: History,
             onPress: () => navigation.navigate('SignOffHistory', scope),
           },
