@@ -14,13 +14,12 @@ import {
 interface DrawGestureOptions {
   layout: CanvasLayout;
   zoom: SharedValue<Zoom>;
-  isEnabled: boolean;
   /** Resolves once the stroke is stored, or its failure has been shown. */
   onStroke(points: Point[]): Promise<unknown>;
 }
 
 /** One-finger drawing. `draftPoints` holds the stroke in progress, in image fractions. */
-export function useDrawGesture({ layout, zoom, isEnabled, onStroke }: DrawGestureOptions) {
+export function useDrawGesture({ layout, zoom, onStroke }: DrawGestureOptions) {
   const draftPoints = useSharedValue<Point[]>([]);
   const isStrokeActive = useSharedValue(false);
 
@@ -38,7 +37,6 @@ export function useDrawGesture({ layout, zoom, isEnabled, onStroke }: DrawGestur
 
   const draw = Gesture.Pan()
     .withTestId('photo-draw')
-    .enabled(isEnabled)
     .minDistance(1)
     .onBegin((point) => {
       isStrokeActive.set(true);

@@ -23,8 +23,6 @@ interface PinGestureOptions {
   draggedPinId: SharedValue<string | null>;
   pins: readonly PinPosition[];
   markerHeight: number;
-  canTap: boolean;
-  canDrag: boolean;
   onPinPress(pinId: string): void;
   onImagePress(position: Point): void;
   /** Resolves once the position is stored, or its failure has been shown. */
@@ -36,7 +34,7 @@ interface PinGestureOptions {
  * of overlapping markers, and a pinch can start on one.
  */
 export function usePinGestures(options: PinGestureOptions) {
-  const { layout, zoom, draggedPinId, pins, markerHeight, canTap, canDrag } = options;
+  const { layout, zoom, draggedPinId, pins, markerHeight } = options;
   const { onPinPress, onImagePress, onPinMove } = options;
   const device = useDevice();
   /** The dragged pin's position, kept until the stored position replaces it. */
@@ -54,7 +52,6 @@ export function usePinGestures(options: PinGestureOptions) {
 
   const tap = Gesture.Tap()
     .withTestId('photo-tap')
-    .enabled(canTap)
     .maxDuration(LONG_PRESS_MS)
     .maxDistance(12)
     .onStart((point) => {
@@ -66,7 +63,6 @@ export function usePinGestures(options: PinGestureOptions) {
 
   const drag = Gesture.Pan()
     .withTestId('pin-drag')
-    .enabled(canDrag)
     .maxPointers(1)
     .activateAfterLongPress(LONG_PRESS_MS)
     .onStart((point) => {

@@ -14,9 +14,9 @@ interface PhotoGridProps {
   photos: readonly Photo[];
   /** Scrolls with the photos. */
   header: ReactNode;
-  selectedIds?: readonly string[];
-  onPress: (photoId: string) => void;
-  onLongPress?: (photoId: string) => void;
+  selectedIds?: ReadonlySet<string>;
+  onPress: (photo: Photo) => void;
+  onLongPress?: (photo: Photo) => void;
 }
 
 export function PhotoGrid({ photos, header, selectedIds, onPress, onLongPress }: PhotoGridProps) {
@@ -41,7 +41,7 @@ export function PhotoGrid({ photos, header, selectedIds, onPress, onLongPress }:
         <PhotoTile
           photo={item}
           number={index + 1}
-          isSelected={selectedIds?.includes(item.id)}
+          isSelected={selectedIds?.has(item.id)}
           onPress={onPress}
           onLongPress={onLongPress}
         />

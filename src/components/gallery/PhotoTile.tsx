@@ -71,8 +71,8 @@ interface PhotoTileProps {
   number: number;
   /** Undefined unless photos are being selected. */
   isSelected?: boolean;
-  onPress: (photoId: string) => void;
-  onLongPress?: (photoId: string) => void;
+  onPress: (photo: Photo) => void;
+  onLongPress?: (photo: Photo) => void;
 }
 
 export const PhotoTile = memo(function PhotoTile({
@@ -97,8 +97,8 @@ export const PhotoTile = memo(function PhotoTile({
       role={isSelected === undefined ? 'button' : 'checkbox'}
       aria-checked={isSelected}
       aria-label={label.filter(Boolean).join(', ')}
-      onPress={() => onPress(photo.id)}
-      onLongPress={onLongPress && (() => onLongPress(photo.id))}
+      onPress={() => onPress(photo)}
+      onLongPress={onLongPress && (() => onLongPress(photo))}
       className="m-1 aspect-[12/11] overflow-hidden rounded-card bg-surface"
     >
       <PhotoImage media={photo} size="thumbnail" style={StyleSheet.absoluteFill} />

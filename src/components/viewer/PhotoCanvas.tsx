@@ -43,7 +43,6 @@ export function PhotoCanvas(props: PhotoCanvasProps) {
   const draggedPinId = useSharedValue<string | null>(null);
   const pageIndex = photos.findIndex(({ id }) => id === photo.id);
   const firstPageIndex = Math.max(0, pageIndex - 1);
-  const isDrawing = mode === 'draw';
 
   const { pagePosition, pinch, pan, doubleTap } = useZoomGestures({
     layout,
@@ -51,7 +50,7 @@ export function PhotoCanvas(props: PhotoCanvasProps) {
     draggedPinId,
     pageIndex,
     pageCount: photos.length,
-    isDrawing,
+    isDrawing: mode === 'draw',
     onPageChange: (index) => props.onPhotoChange((photos[index] ?? photo).id),
   });
   const { tap, drag, movedPin } = usePinGestures({
@@ -60,25 +59,19 @@ export function PhotoCanvas(props: PhotoCanvasProps) {
     draggedPinId,
     pins: snags.map(({ pin }) => ({ id: pin.id, x: pin.x, y: pin.y })),
     markerHeight: PIN_MARKER_SIZE.height,
-    canTap: !isDrawing,
-    canDrag: mode === 'pin',
     onPinPress,
     onImagePress: (position) => mode === 'pin' && props.onPinPlace(position),
     onPinMove: props.onPinMove,
   });
-  const { draw, draftPoints } = useDrawGesture({
-    layout,
-    zoom,
-    isEnabled: isDrawing,
-    onStroke: props.onStroke,
-  });
-  const gesture = Gesture.Race(
-    Gesture.Exclusive(doubleTap.enabled(mode === 'view'), tap),
-    Gesture.Simultaneous(pinch, pan, drag, draw),
-  );
+  const { draw, draftPoints } = useDrawGesture({ layout, zoom, onStroke: props.onStroke });
+  const composeGestures = {
+    view: () => Gesture.Race(Gesture.Exclusive(doubleTap, tap), Gesture.Simultaneous(pinch, pan)),
+    pin: () => Gesture.Race(tap, Gesture.Simultaneous(pinch, pan, drag)),
+    draw: () => Gesture.Simultaneous(pinch, pan, draw),
+  }[mode];
 
   return (
-    <GestureDetector gesture={gesture}>
+    <GestureDetector gesture={composeGestures()}>
       <View
         collapsable={false}
         // On Android, gestures pass through a sheet's clear backdrop.

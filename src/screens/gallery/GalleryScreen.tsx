@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import Share from 'lucide-react-native/icons/share';
 import { useCallback, useState } from 'react';
 import { View } from 'react-native';
@@ -19,9 +20,10 @@ import { SignOffSummary } from '@/components/signOff/SignOffSummary';
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import { useGalleryPhotos } from '@/hooks/useGalleryPhotos';
 import { usePermissions } from '@/hooks/usePermissions';
-import { usePhotoSelection } from '@/hooks/usePhotoSelection';
 import { useRecord } from '@/hooks/useRecords';
+import { useSelection } from '@/hooks/useSelection';
 import type { RootScreenProps } from '@/navigation/types';
+import type { Photo } from '@/types/records';
 import { describeReadOnly } from '@/utils/readOnlyText';
 
 export function GalleryScreen({ navigation, route }: RootScreenProps<'Gallery'>) {
@@ -32,11 +34,12 @@ export function GalleryScreen({ navigation, route }: RootScreenProps<'Gallery'>)
   const { photos, photosWithOpenPins } = useGalleryPhotos(galleryId);
   const [isFiltered, setIsFiltered] = useState(false);
   const shownPhotos = isFiltered ? photosWithOpenPins : photos;
-  const selection = usePhotoSelection(shownPhotos, permissions.canEdit && gallery !== undefined);
+  const selection = useSelection(shownPhotos, permissions.canEdit && gallery !== undefined);
   const { selectedIds } = selection;
+  usePreventRemove(selectedIds !== undefined, selection.stop);
   const showAll = () => setIsFiltered(false);
   const openPhoto = useCallback(
-    (photoId: string) => navigation.navigate('PhotoViewer', { photoId }),
+    ({ id }: Photo) => navigation.navigate('PhotoViewer', { photoId: id }),
     [navigation],
   );
 
@@ -48,11 +51,16 @@ export function GalleryScreen({ navigation, route }: RootScreenProps<'Gallery'>)
     <Screen>
       {selectedIds ? (
         <Header
-          title={`${selectedIds.length} selected`}
+          title={`${selection.selectedItems.length} selected`}
           subtitle={gallery.name}
           onBack={selection.stop}
           actions={
-            <Button label="Select all" variant="link" size="small" onPress={selection.selectAll} />
+            <Button
+              label="Select all"
+              variant="link"
+              size="small"
+              onPress={() => selection.select(shownPhotos)}
+            />
           }
         />
       ) : (
@@ -71,7 +79,7 @@ export function GalleryScreen({ navigation, route }: RootScreenProps<'Gallery'>)
               <GalleryMenu
                 gallery={gallery}
                 hasPhotos={photos.length > 0}
-                onSelectPhotos={selection.start}
+                onSelectPhotos={() => selection.select([])}
               />
             </>
           }
@@ -108,7 +116,11 @@ export function GalleryScreen({ navigation, route }: RootScreenProps<'Gallery'>)
         />
       )}
       {selectedIds && (
-        <SelectionBar gallery={gallery} photoIds={selectedIds} onDone={selection.stop} />
+        <SelectionBar
+          gallery={gallery}
+          photoIds={selection.selectedItems.map(({ id }) => id)}
+          onDone={selection.stop}
+        />
       )}
       {!selectedIds && permissions.canEdit && (
         <AddPhotosBar galleryId={galleryId} onStart={showAll} />
