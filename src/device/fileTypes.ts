@@ -38,7 +38,7 @@ export interface UploadRequest extends TransferRequest {
  * existing file. Failures are `DeviceError`s.
  */
 export interface FileStore {
-  /** Copies a camera or picker result, or the result of `getUri`, to `path`. */
+  /** Copies the file at `sourceUri` to `path`. A camera or picker result may be gone afterwards. */
   copyIn(sourceUri: string, path: string): Promise<void>;
   writeText(path: string, text: string): Promise<void>;
   /** Returns the size in bytes, or null if the file does not exist. */

@@ -20,7 +20,9 @@ function listFiles(directory: Directory, directoryPath: string): StoredFile[] {
 export const fileStore: FileStore = {
   copyIn: (sourceUri, path) =>
     detectFullStorage(async () => {
-      await new File(sourceUri).copy(prepareTargetFile(path), { overwrite: true });
+      // Left in the cache directory, a day's raw shots would take gigabytes.
+      const operation = sourceUri.startsWith(Paths.cache.uri) ? 'move' : 'copy';
+      await new File(sourceUri)[operation](prepareTargetFile(path), { overwrite: true });
     }),
   writeText: (path, text) => detectFullStorage(async () => prepareTargetFile(path).write(text)),
   async getSize(path) {

@@ -33,6 +33,22 @@ describe('the file store', () => {
     expect(readDocument('queue/user/a.jpg')).toBe('pixels');
   });
 
+  it('leaves no second copy of a shot in the cache directory', async () => {
+    const shot = createCacheFile('shot.jpg', 'pixels');
+
+    await fileStore.copyIn(shot.uri, 'queue/a.jpg');
+
+    expect(shot.exists).toBe(false);
+  });
+
+  it('keeps a stored file that is copied', async () => {
+    await fileStore.writeText('queue/a.jpg', 'pixels');
+
+    await fileStore.copyIn(fileStore.getUri('queue/a.jpg'), 'queue/b.jpg');
+
+    expect(await fileStore.list('queue')).toHaveLength(2);
+  });
+
   it('replaces the target of a move', async () => {
     await fileStore.writeText('queue/a', 'new');
     await fileStore.writeText('media/b', 'old');
