@@ -82,6 +82,7 @@ for (const viewport of CLIENT_VIEWPORTS) {
       for (const [name, expectedFileName] of [
         ['This photo', 'Flat 1 001 Bathroom.jpg'],
         ['All photos', 'Flat 1 photos.zip'],
+        ['Snag report', 'Flat 1 snag report.pdf'],
       ]) {
         const download = page.waitForEvent('download');
         await page.getByRole('dialog').getByRole('link', { name }).click();

@@ -68,6 +68,15 @@ test('trade link', async ({ page, demo }) => {
   await captureViewports(page, 'trade-fix');
 });
 
+test('project link', async ({ page, createDemo }) => {
+  const { owner } = await createDemo();
+  const galleries = await owner.list('galleries');
+  const projectId = galleries.find(({ name }) => name === 'Flat 1')?.projectId;
+  const link = await owner.create('shareLink', { projectId });
+  await page.goto(link.url ?? '');
+  await captureViewports(page, 'project');
+});
+
 test('empty and unavailable links', async ({ page, demo, createUser }) => {
   const user = await createUser();
   const project = await user.create('project', { name: 'Kingfisher Wharf' });

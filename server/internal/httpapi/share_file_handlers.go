@@ -6,6 +6,7 @@ import (
 	"fmt"
 	"mime"
 	"net/http"
+	"time"
 
 	"snaglens/server/api"
 	"snaglens/server/internal/share"
@@ -39,8 +40,7 @@ func (s *server) DownloadLinkPhoto(ctx context.Context, request api.DownloadLink
 	if err != nil {
 		return nil, s.presentLinkError(ctx, err)
 	}
-	sendLinkDownload(ctx, "image/jpeg", download)
-	return nil, nil
+	return nil, sendLinkDownload(ctx, "image/jpeg", download)
 }
 
 func (s *server) DownloadLinkArchive(ctx context.Context, _ api.DownloadLinkArchiveRequestObject) (api.DownloadLinkArchiveResponseObject, error) {
@@ -48,8 +48,7 @@ func (s *server) DownloadLinkArchive(ctx context.Context, _ api.DownloadLinkArch
 	if err != nil {
 		return nil, s.presentLinkError(ctx, err)
 	}
-	sendLinkDownload(ctx, "application/zip", download)
-	return nil, nil
+	return nil, sendLinkDownload(ctx, "application/zip", download)
 }
 
 func (s *server) DownloadLinkReport(ctx context.Context, _ api.DownloadLinkReportRequestObject) (api.DownloadLinkReportResponseObject, error) {
@@ -61,17 +60,24 @@ func (s *server) DownloadLinkReport(ctx context.Context, _ api.DownloadLinkRepor
 	if err != nil {
 		return nil, s.presentLinkError(ctx, err)
 	}
-	sendLinkDownload(ctx, "application/pdf", download)
-	return nil, nil
+	return nil, sendLinkDownload(ctx, "application/pdf", download)
 }
 
-// sendLinkDownload streams download. If that fails it drops the connection, so that the browser
-// reports a failed download and does not keep a truncated file.
-func sendLinkDownload(ctx context.Context, contentType string, download share.Download) {
+// sendLinkDownload streams download. If that fails part-way it breaks the connection, so that the
+// browser reports a failed download and does not keep a truncated file.
+func sendLinkDownload(ctx context.Context, contentType string, download share.Download) error {
 	c := getGinContext(ctx)
 	c.Header("Content-Type", contentType)
 	c.Header("Content-Disposition", mime.FormatMediaType("attachment", map[string]string{"filename": download.FileName}))
-	if err := download.Write(c.Writer); err != nil {
-		panic(http.ErrAbortHandler)
+	err := download.Write(c.Writer)
+	if err == nil {
+		return nil
 	}
+	if c.Writer.Written() {
+		// An expired deadline stops the final chunk. Unlike a panic, it lets the request be logged.
+		return errors.Join(err, http.NewResponseController(c.Writer).SetWriteDeadline(time.Now()))
+	}
+	c.Header("Content-Type", "")
+	c.Header("Content-Disposition", "")
+	return err
 }

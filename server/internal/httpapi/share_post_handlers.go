@@ -34,6 +34,10 @@ func (s *server) PostLinkFixReport(ctx context.Context, request api.PostLinkFixR
 	if errors.Is(err, io.ErrUnexpectedEOF) && apierror.From(err).Code == api.ErrorCodeInternal {
 		return nil, apierror.InvalidRequest("photo ended before its closing boundary.").WithCause(err)
 	}
+	if err != nil && report.Photo != nil {
+		// A browser that is still sending reports an early response as a lost connection.
+		_, _ = io.Copy(io.Discard, report.Photo)
+	}
 	return api.PostLinkFixReport201JSONResponse(comment), err
 }
 

@@ -6,7 +6,6 @@ import (
 	"context"
 	"fmt"
 	"io"
-	"regexp"
 	"slices"
 	"strings"
 
@@ -14,13 +13,11 @@ import (
 
 	"snaglens/server/api"
 	"snaglens/server/internal/apierror"
+	"snaglens/server/internal/filename"
 	"snaglens/server/internal/share/linkview"
 )
 
 var errDownloadsOff = apierror.NotFound("Downloads are switched off for this link.")
-
-// unsafeFileNameCharacters are those that a common file system refuses or reads as a path.
-var unsafeFileNameCharacters = regexp.MustCompile(`[\p{Cc}\p{Cf}/\\:*?"<>|]+`)
 
 // Download is a file whose content is produced by Write, after its name has been sent.
 type Download struct {
@@ -59,8 +56,10 @@ func (s *Service) PrepareArchive(ctx context.Context, link Link) (Download, erro
 	view := buildView(link, rows)
 	writeArchive := func(output io.Writer) error {
 		archive := zip.NewWriter(output)
+		entryNames := filename.Set{}
 		for index, photo := range view.Photos {
-			entry, err := archive.CreateHeader(&zip.FileHeader{Name: formatPhotoFileName(photo, index), Modified: photo.TakenAt})
+			entryName := entryNames.Allocate("", formatPhotoFileName(photo, index))
+			entry, err := archive.CreateHeader(&zip.FileHeader{Name: entryName, Modified: photo.TakenAt})
 			if err != nil {
 				return fmt.Errorf("add photo %s to archive: %w", photo.ID, err)
 			}
@@ -70,7 +69,7 @@ func (s *Service) PrepareArchive(ctx context.Context, link Link) (Download, erro
 		}
 		return archive.Close()
 	}
-	return Download{FileName: sanitiseFileName(linkview.FormatScopeName(view) + " photos.zip"), Write: writeArchive}, nil
+	return Download{FileName: filename.Sanitise(linkview.FormatScopeName(view) + " photos.zip"), Write: writeArchive}, nil
 }
 
 func (s *Service) loadDownloadableRows(ctx context.Context, link Link) (linkRows, error) {
@@ -81,11 +80,8 @@ func (s *Service) loadDownloadableRows(ctx context.Context, link Link) (linkRows
 }
 
 // formatPhotoFileName returns a name such as "Flat 1 002 Bathroom.jpg". The number is the one on the
-// photo's page, and makes the name unique.
+// photo's page.
 func formatPhotoFileName(photo api.LinkPhoto, index int) string {
-	return sanitiseFileName(fmt.Sprintf("%s %03d %s", photo.GalleryName, index+1, linkview.GetPhotoRoom(photo))) + ".jpg"
-}
-
-func sanitiseFileName(name string) string {
-	return strings.Trim(unsafeFileNameCharacters.ReplaceAllString(name, "-"), ". ")
+	stem := fmt.Sprintf("%s %03d %s", photo.GalleryName, index+1, linkview.GetPhotoRoom(photo))
+	return filename.Sanitise(strings.TrimSpace(stem) + ".jpg")
 }

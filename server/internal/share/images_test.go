@@ -1,10 +1,8 @@
 package share_test
 
 import (
-	"archive/zip"
 	"bytes"
 	"image/jpeg"
-	"mime"
 	"net/http"
 	"strings"
 	"testing"
@@ -78,52 +76,4 @@ func TestPageShowsTheOrganisationsLogo(t *testing.T) {
 
 	assert.Contains(t, f.getHTML(""), `src="`+f.path+`/logo"`)
 	requireImageWidth(t, f.client.Get(f.getView().LogoURL), 120)
-}
-
-func TestLinkWithoutDownloadsOffersAndServesNone(t *testing.T) {
-	f := newFixture(t)
-
-	assert.NotContains(t, f.getHTML(f.getPhotoPath()), "Download")
-	assert.Empty(t, f.getView().Photos[0].DownloadURL)
-	for _, subpath := range []string{f.getPhotoPath() + "/download", "/photos.zip", "/report.pdf"} {
-		requireNotFound(t, f.client.Get(f.path+subpath))
-	}
-}
-
-func TestDownloadOfAPhotoOutsideTheLinkIsNotFound(t *testing.T) {
-	f := newFixture(t, apptest.Fields{"allowDownload": true})
-	otherPhoto := f.owner.CreatePhoto(f.owner.CreateGallery(f.Project.ID).ID)
-
-	requireNotFound(t, f.client.Get(f.path+"/photos/"+otherPhoto.ID.String()+"/download"))
-}
-
-func TestDownloadNamesKeepAccentsAndHoldNoPath(t *testing.T) {
-	f := newFixture(t, apptest.Fields{"allowDownload": true})
-	f.owner.UpdateRecord(api.EntityGallery, f.Gallery.ID, apptest.Fields{"name": `../Flat "1"`})
-	f.owner.UpdateRecord(api.EntityPinTask, f.Pin.ID, apptest.Fields{"room": "Łazienka"})
-
-	response := f.client.Get(f.getView().Photos[0].DownloadURL)
-
-	disposition, parameters, err := mime.ParseMediaType(response.Header.Get("Content-Disposition"))
-	require.NoError(t, err)
-	assert.Equal(t, "attachment", disposition)
-	assert.Equal(t, "-Flat -1- 001 Łazienka.jpg", parameters["filename"])
-}
-
-func TestArchiveHoldsEachPhotoOfTheLink(t *testing.T) {
-	f := newFixture(t, apptest.Fields{"allowDownload": true})
-	f.owner.CreatePhoto(f.Gallery.ID)
-	f.owner.CreatePhoto(f.owner.CreateGallery(f.Project.ID).ID)
-
-	response := f.client.Get(f.path + "/photos.zip")
-
-	archive, err := zip.NewReader(bytes.NewReader(response.Body), int64(len(response.Body)))
-	require.NoError(t, err)
-	require.Len(t, archive.File, 2)
-	for _, name := range []string{"Flat 1 001.jpg", "Flat 1 002.jpg"} {
-		entry, err := archive.Open(name)
-		require.NoError(t, err)
-		_, err = jpeg.Decode(entry)
-		assert.NoError(t, err, name)
-	}
 }

@@ -1,10 +1,14 @@
 package share_test
 
 import (
+	"bytes"
+	"compress/zlib"
 	"encoding/binary"
 	"fmt"
+	"io"
 	"net/http"
 	"slices"
+	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -36,7 +40,7 @@ func seedPrivateData(t *testing.T, f *fixture) []string {
 	photo := f.owner.CreatePhoto(f.Gallery.ID, apptest.Fields{
 		"blobKey": f.owner.UploadFile(encodeJPEGWithEXIF(t)), "lat": 51.987654, "lng": -1.876543,
 	})
-	pin := f.owner.CreateSnag(photo.ID, apptest.Fields{"trade": "Tiler", "assigneeUserId": member.User.ID})
+	pin := f.owner.CreateSnag(photo.ID, apptest.Fields{"title": "Cracked tile", "trade": "Tiler", "assigneeUserId": member.User.ID})
 	f.owner.CreateSnag(photo.ID, apptest.Fields{"trade": marker + " trade", "title": marker + " title", "room": marker + " room"})
 	member.CreateStroke(photo.ID)
 	member.CreateNote(pin.ID, apptest.Fields{"text": marker + " internal note"})
@@ -68,7 +72,7 @@ func seedPrivateData(t *testing.T, f *fixture) []string {
 func listReadablePaths(v *visitor) []string {
 	view := v.getView()
 	paths := []string{view.LogoURL}
-	for _, subpath := range []string{"", "?view=list", "?view=comments", "/sign-off", "/photos.zip"} {
+	for _, subpath := range []string{"", "?view=list", "?view=comments", "/sign-off", "/photos.zip", "/report.pdf"} {
 		paths = append(paths, v.path+subpath)
 	}
 	for _, photo := range view.Photos {
@@ -82,6 +86,19 @@ func listReadablePaths(v *visitor) []string {
 	return paths
 }
 
+// inflatePDFStreams returns the compressed streams of a PDF without their zero bytes, which makes
+// its UTF-16 text searchable as ASCII. For any other content it returns nothing.
+func inflatePDFStreams(content []byte) string {
+	var inflated strings.Builder
+	for _, stream := range bytes.Split(content, []byte("stream\n")) {
+		if reader, err := zlib.NewReader(bytes.NewReader(stream)); err == nil {
+			data, _ := io.ReadAll(reader)
+			inflated.Write(bytes.ReplaceAll(data, []byte{0}, nil))
+		}
+	}
+	return inflated.String()
+}
+
 func TestNoResponseHeaderOrImageHoldsAPrivateValue(t *testing.T) {
 	f := newFixture(t, apptest.Fields{"trade": "Tiler", "allowDownload": true, "allowFixReports": true, "allowSignOff": true})
 	privateValues := seedPrivateData(t, f)
@@ -91,10 +108,11 @@ func TestNoResponseHeaderOrImageHoldsAPrivateValue(t *testing.T) {
 	for _, path := range listReadablePaths(f.visitor) {
 		response := f.client.Get(path)
 		apptest.RequireStatus(t, response, http.StatusOK)
-		contentsByName[path] = fmt.Sprint(response.Header) + string(response.Body)
+		contentsByName[path] = fmt.Sprint(response.Header) + string(response.Body) + inflatePDFStreams(response.Body)
 	}
 
 	require.Contains(t, contentsByName["JSON"], "A shared note")
+	require.Contains(t, contentsByName[f.path+"/report.pdf"], "Cracked tile")
 	for name, content := range contentsByName {
 		for _, privateValue := range privateValues {
 			assert.NotContains(t, content, privateValue, name)

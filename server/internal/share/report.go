@@ -10,6 +10,7 @@ import (
 	"github.com/google/uuid"
 
 	"snaglens/server/api"
+	"snaglens/server/internal/filename"
 	"snaglens/server/internal/share/linkview"
 )
 
@@ -65,7 +66,7 @@ func (s *Service) PrepareReport(ctx context.Context, link Link) (Download, error
 		}
 		return errors.Join(err, removeFile())
 	}
-	return Download{FileName: sanitiseFileName(linkview.FormatScopeName(view) + " snag report.pdf"), Write: sendFile}, nil
+	return Download{FileName: filename.Sanitise(linkview.FormatScopeName(view) + " snag report.pdf"), Write: sendFile}, nil
 }
 
 func (s *Service) buildReportView(link Link, view api.LinkView, rows linkRows) ReportView {

@@ -39,16 +39,19 @@
     padding-top: 16px;
   }
 
-  .summary {
-    margin-bottom: 20px;
+  .snag-list,
+  .comments-tab {
+    margin-top: 16px;
   }
 
   .tiles {
     grid-template-columns: repeat(2, minmax(0, 1fr));
-    gap: 20px;
+    gap: 0 20px;
   }
 
+  /* The padding keeps a marker at the top of a photo on the same sheet. */
   .tile {
+    padding-top: 32px;
     --photo-radius: 8px;
     --marker-scale: 0.7;
   }
