@@ -3,11 +3,11 @@ import { useState } from 'react';
 import { Card } from '@/components/common/Card';
 import { ProgressBar } from '@/components/common/ProgressBar';
 import { Text } from '@/components/common/Text';
-import type { SyncStatus } from '@/types/sync';
+import type { SyncProgress } from '@/types/sync';
 import { formatCount } from '@/utils/format';
 
 /** Says what the queue is doing. Renders nothing while it is empty and the server is reachable. */
-export function SyncProgressCard({ status }: { status: SyncStatus }) {
+export function SyncProgressCard({ status }: { status: SyncProgress }) {
   const { pendingCount, uploadCount, isOffline, hasError } = status;
   const isStalled = isOffline || hasError;
   if (!isStalled && pendingCount === 0) return null;
@@ -25,7 +25,7 @@ export function SyncProgressCard({ status }: { status: SyncStatus }) {
   );
 }
 
-function StalledQueue({ status: { pendingCount, isOffline } }: { status: SyncStatus }) {
+function StalledQueue({ status: { pendingCount, isOffline } }: { status: SyncProgress }) {
   const emptyTitle = isOffline ? "You're offline" : "The last sync didn't finish";
   return (
     <>
