@@ -71,7 +71,7 @@ func (c *canvas) addGap(height float64) {
 
 // writeTo adds the header to every page but the first and the footer to all, and writes the file.
 func (c *canvas) writeTo(output io.Writer, headerTitle, organisationName, footerText string) error {
-	const headerY, footerY, markSize = 32.0, pageHeight - 40, 12.0
+	const headerY, footerY, markSize = 30.0, pageHeight - 40, 12.0
 	pageCount := c.pdf.PageCount()
 	for pageNumber := 1; pageNumber <= pageCount; pageNumber++ {
 		c.pdf.SetPage(pageNumber)

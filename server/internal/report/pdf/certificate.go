@@ -96,21 +96,21 @@ func (c *canvas) buildOutcome(signOff model.SignOff) block {
 
 func (c *canvas) placeSignedSnags(title string, snags []api.SignOffSnag, isResolved bool) {
 	columns := []column{
-		{heading: "Ref.", width: 48}, {heading: "Snag", width: 165}, {heading: "Location", width: 112},
-		{heading: "Trade", width: 80}, {heading: "Status", width: contentWidth - 405},
+		{heading: "Ref.", width: 44}, {heading: "Snag", width: 155}, {heading: "Location", width: 98},
+		{heading: "Trade", width: 76}, {heading: "Status", width: 76}, {heading: "Due", width: 70},
 	}
 	var rows []block
 	for _, snag := range snags {
 		if (snag.State == api.SnagStateResolved) != isResolved {
 			continue
 		}
-		status := snaglist.FormatState(snag.State)
-		if snag.DueDate != nil && !isResolved {
-			status += ", due " + snag.DueDate.Format(shortDateLayout)
+		dueDate := ""
+		if snag.DueDate != nil {
+			dueDate = snag.DueDate.Format(shortDateLayout)
 		}
 		rows = append(rows, c.buildRow(columns, styleBody,
 			readOptional(snag.SnagReference), snaglist.FormatTitle(readOptional(snag.Title)),
-			joinDetails(snag.GalleryName, readOptional(snag.Room)), readOptional(snag.Trade), status))
+			joinDetails(snag.GalleryName, readOptional(snag.Room)), readOptional(snag.Trade), snaglist.FormatState(snag.State), dueDate))
 	}
 	c.placeTable(title, columns, rows)
 }

@@ -19,7 +19,7 @@ func (r *reportLayout) placeCover(ctx context.Context, summary snaglist.Summary)
 	if list.HasInternalNotes {
 		notesDescription = "Includes the team’s internal notes"
 	}
-	r.place(buildGap(44), r.buildTitle(reportName, list.Title, list.Subtitle), buildGap(16), r.buildFields(
+	r.place(buildGap(32), r.buildTitle(reportName, list.Title, list.Subtitle), buildGap(16), r.buildFields(
 		field{"Site reference", list.SiteReference},
 		field{"Prepared by", list.AuthorName},
 		field{"Date", list.CreatedAt.Format(longDateLayout)},

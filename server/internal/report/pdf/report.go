@@ -14,9 +14,9 @@ const (
 
 	// Two portrait photos beside their snags fill a page.
 	maxSidePhotoHeight = 290.0
-	maxWidePhotoHeight = 360.0
+	maxWidePhotoHeight = contentWidth * 3 / 4
 	// A photo takes the full width, with its snags below, beyond either of these.
-	maxSideAspectRatio = 2.0
+	maxSideAspectRatio = 1.9
 	maxSideSnagCount   = 5
 
 	captionGap = 6.0
@@ -37,7 +37,8 @@ func WriteReport(ctx context.Context, output io.Writer, list *snaglist.List, onP
 	if err := layout.placeCover(ctx, summary); err != nil {
 		return err
 	}
-	if len(list.Galleries) > 0 {
+	// Totals that have run past the cover share their last page with the first photos.
+	if len(list.Galleries) > 0 && layout.pdf.PageCount() == 1 {
 		layout.addPage()
 	}
 	for index, gallery := range list.Galleries {

@@ -46,7 +46,7 @@ func (r *reportLayout) buildSnagDetails(snag snaglist.Snag) block {
 		r.drawMarker(x+markerRadius, y+markerHeight+1, y, snag.PinNumber, snag.State)
 	}}
 	assignee := ""
-	if snag.AssigneeName != "" {
+	if snag.AssigneeName != "" && snag.State != api.SnagStateResolved {
 		assignee = "Assigned to " + snag.AssigneeName
 	}
 	return overlayBlocks(marker, indentBlock(snagIndent, stackBlocks(

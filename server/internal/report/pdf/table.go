@@ -1,8 +1,10 @@
 package pdf
 
 const (
-	cellPadding = 4.5
-	cellGap     = 8.0
+	cellPadding = 3.5
+	// minLeadingRowCount rows stay with the title, so a short table is not split.
+	minLeadingRowCount = 5
+	cellGap            = 8.0
 )
 
 type column struct {
@@ -38,8 +40,13 @@ func (c *canvas) placeTable(title string, columns []column, rows []block) {
 		headings[index] = next.heading
 	}
 	header := c.buildRow(columns, styleCaption, headings...)
-	c.place(stackBlocks(c.buildText(title, styleHeading, contentWidth), buildGap(2), header, rows[0]))
-	for _, row := range rows[1:] {
+	leadingRowCount := min(len(rows), minLeadingRowCount)
+	// Rows that wrap to many lines could make the leading rows taller than a page.
+	if stackBlocks(rows[:leadingRowCount]...).height > contentHeight/2 {
+		leadingRowCount = 1
+	}
+	c.place(stackBlocks(c.buildText(title, styleHeading, contentWidth), buildGap(2), header, stackBlocks(rows[:leadingRowCount]...)))
+	for _, row := range rows[leadingRowCount:] {
 		if !c.hasSpaceFor(row.height) {
 			row = stackBlocks(header, row)
 		}

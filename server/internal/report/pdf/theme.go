@@ -8,8 +8,8 @@ const (
 	pageHeight    = 841.89
 	pageMargin    = 40.0
 	contentWidth  = pageWidth - 2*pageMargin
-	contentTop    = 68.0
-	contentBottom = pageHeight - 58
+	contentTop    = 60.0
+	contentBottom = pageHeight - 56
 	contentHeight = contentBottom - contentTop
 	columnGap     = 20.0
 	columnWidth   = (contentWidth - columnGap) / 2
