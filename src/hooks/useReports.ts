@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
+import { hasErrorCode } from '@/api/errors';
 import { createReport, getProjectExportRoute, getReport } from '@/api/reports';
 import type { Schemas } from '@/types/api';
 import type { Project } from '@/types/records';
@@ -9,22 +10,33 @@ import { useServices } from './useServices';
 import type { SharedFile } from './useShareFile';
 import { useCurrentOrganisation } from './useWorkspace';
 
-const POLL_INTERVAL_MS = 700;
-/** The contract's `maxItems` for `pinIds`. */
-const MAX_PIN_ID_COUNT = 20_000;
+const POLL_INTERVAL_MS = 1000;
 
 export type ReportRequest = Omit<Schemas['ReportRequest'], 'timeZone'>;
+
+/** The server refuses a report over its size limits, and a scope that it has not received. */
+function rethrowRefusal(error: unknown): never {
+  if (hasErrorCode(error, 'invalidRequest')) {
+    throw new UserFacingError(
+      "The report couldn't be started. If it's very large, choose a gallery or a filter.",
+    );
+  }
+  if (hasErrorCode(error, 'notFound')) {
+    throw new UserFacingError("This hasn't synced yet. Try again once it has.");
+  }
+  throw error;
+}
 
 /** Returns a function that starts a report job and resolves with its id. */
 export function useStartReport() {
   const { client } = useServices();
   const { orgId } = useCurrentOrganisation();
   return async (request: ReportRequest) => {
-    if ((request.pinIds?.length ?? 0) > MAX_PIN_ID_COUNT) {
-      throw new UserFacingError('Too many snags for one report. Choose a project or a filter.');
-    }
     const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
-    return (await createReport(client, orgId, { ...request, timeZone })).id;
+    const report = await createReport(client, orgId, { ...request, timeZone }).catch(
+      rethrowRefusal,
+    );
+    return report.id;
   };
 }
 

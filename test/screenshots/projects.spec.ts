@@ -41,7 +41,9 @@ test('a first project, offline', async ({ createUser, openPhone }) => {
   await fillField(page, 'Project name', LONG_NAME);
   await pressButtons(page, 'Create project');
   await captureScreen(page, 'galleries-empty');
-  await pressButtons(page, 'Report');
+  await pressButtons(page, 'New gallery');
+  await fillField(page, 'Gallery name', 'Flat 1');
+  await pressButtons(page, 'Create', 'Back', 'Report');
   await captureScreen(page, 'report-offline');
   await pressButtons(page, 'Close', 'Back');
   await captureScreen(page, 'projects-long-name');

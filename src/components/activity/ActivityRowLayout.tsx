@@ -8,7 +8,7 @@ import { Text } from '@/components/common/Text';
 import { TONES, type Tone } from '@/components/common/tones';
 import { Touchable } from '@/components/common/Touchable';
 import { colors } from '@/constants/theme';
-import { formatTimeAgo } from '@/utils/dates';
+import { formatShortTimestamp } from '@/utils/dates';
 import { joinDetails } from '@/utils/format';
 
 interface ActivityRowLayoutProps {
@@ -30,7 +30,7 @@ interface ActivityRowLayoutProps {
 export function ActivityRowLayout(props: ActivityRowLayoutProps) {
   const { icon, tone, actor, action, subject, quote, location, isUnread } = props;
   const { background, foreground } = TONES[tone];
-  const details = joinDetails(formatTimeAgo(props.createdAt), location);
+  const details = joinDetails(formatShortTimestamp(props.createdAt), location);
   return (
     <View>
       <Touchable

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import Archive from 'lucide-react-native/icons/archive';
 import FileText from 'lucide-react-native/icons/file-text';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Signature from 'lucide-react-native/icons/signature';
@@ -7,7 +6,6 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/common/Button';
-import { Notice } from '@/components/common/Notice';
 import { TotalsCard } from '@/components/common/TotalsCard';
 import { ReportSheet } from '@/components/reports/ReportSheet';
 import { SignOffSummary } from '@/components/signOff/SignOffSummary';
@@ -18,7 +16,7 @@ import { countOutstanding } from '@/utils/snagState';
 
 const BUTTON_PROPS = { variant: 'secondary', size: 'medium', className: 'grow' } as const;
 
-/** A project's totals, its state and its main actions. */
+/** A project's totals, its latest sign-off and its main actions. */
 export function ProjectOverview({ project }: { project: Project }) {
   const navigation = useNavigation();
   const projectId = project.id;
@@ -29,7 +27,6 @@ export function ProjectOverview({ project }: { project: Project }) {
 
   return (
     <View className="gap-2.5">
-      {project.archived && <Notice icon={Archive} message="Archived. This project is read-only." />}
       <TotalsCard
         totals={[
           { label: 'Open', count: countOutstanding(counts), color: 'accent' },
@@ -38,7 +35,7 @@ export function ProjectOverview({ project }: { project: Project }) {
         ]}
       />
       <SignOffSummary scope={scope} />
-      <View className="flex-row flex-wrap gap-2">
+      <View className="flex-row flex-wrap gap-x-1 gap-y-2 min-[375px]:gap-x-2">
         <Button
           {...BUTTON_PROPS}
           label="Snags"

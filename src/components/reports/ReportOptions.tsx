@@ -13,7 +13,7 @@ const FORMATS = [
 ] as const;
 
 const FORMAT_DESCRIPTIONS = {
-  pdf: 'Totals, then every photo with its pins. Ready to send or print.',
+  pdf: 'Totals, then every photo with its pins.',
   xlsx: 'One row for each snag, to sort and filter in Excel.',
 };
 

@@ -13,6 +13,7 @@ const AnimatedPath = Animated.createAnimatedComponent(Path);
 
 /** The contract fixes the pad's proportions, so the certificate draws a signature undistorted. */
 const PAD_SIZE = { width: 400, height: 200 };
+const ASPECT_RATIO = PAD_SIZE.width / PAD_SIZE.height;
 
 interface SignaturePadProps {
   /** In fractions of the pad. */
@@ -29,8 +30,7 @@ export function SignaturePad({ strokes, hasError, onStroke }: SignaturePadProps)
 
   function addPoint({ x, y }: Point) {
     'worklet';
-    const scale = PAD_SIZE.width / width;
-    const point = { x: (x * scale) / PAD_SIZE.width, y: (y * scale) / PAD_SIZE.height };
+    const point = { x: x / width, y: (y * ASPECT_RATIO) / width };
     draftPoints.set([...draftPoints.get(), clampToImage(point)]);
   }
 
@@ -38,7 +38,6 @@ export function SignaturePad({ strokes, hasError, onStroke }: SignaturePadProps)
     onStroke(points);
     // The next stroke may have begun while this call waited for the JavaScript thread.
     draftPoints.set((current) => {
-      'worklet';
       const isFinished = current.length === points.length && current[0]?.x === points[0]?.x;
       return isFinished ? [] : current;
     });
@@ -66,7 +65,7 @@ export function SignaturePad({ strokes, hasError, onStroke }: SignaturePadProps)
         collapsable={false}
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
         className={`overflow-hidden rounded-card border bg-surface ${hasError ? 'border-danger' : 'border-surface'}`}
-        style={{ aspectRatio: PAD_SIZE.width / PAD_SIZE.height }}
+        style={{ aspectRatio: ASPECT_RATIO }}
       >
         <View className="absolute inset-x-6 bottom-8 h-px bg-track" />
         <Svg width="100%" height="100%" viewBox={`0 0 ${PAD_SIZE.width} ${PAD_SIZE.height}`}>

@@ -1,3 +1,4 @@
+import Archive from 'lucide-react-native/icons/archive';
 import Images from 'lucide-react-native/icons/images';
 import Link from 'lucide-react-native/icons/link';
 import Plus from 'lucide-react-native/icons/plus';
@@ -8,6 +9,7 @@ import { DeletedScreen } from '@/components/common/DeletedScreen';
 import { EmptyState } from '@/components/common/EmptyState';
 import { Header } from '@/components/common/Header';
 import { IconButton } from '@/components/common/IconButton';
+import { Notice } from '@/components/common/Notice';
 import { RecordList } from '@/components/common/RecordList';
 import { Screen } from '@/components/common/Screen';
 import { Text } from '@/components/common/Text';
@@ -61,8 +63,11 @@ export function GalleriesScreen({ navigation, route }: ProjectsScreenProps<'Gall
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <GalleryRow gallery={item} onPress={openGallery} />}
         ListHeaderComponent={
-          <View className="gap-4 pb-2.5 pt-1">
-            <ProjectOverview project={project} />
+          <View className="gap-3 pb-2.5 pt-1">
+            {project.archived && (
+              <Notice icon={Archive} message="Archived. This project is read-only." />
+            )}
+            {galleries.length > 0 && <ProjectOverview project={project} />}
             <View className="min-h-touchTarget flex-row items-center gap-2">
               <Text variant="title" role="heading" numberOfLines={1} className="flex-1">
                 Galleries
@@ -83,7 +88,7 @@ export function GalleriesScreen({ navigation, route }: ProjectsScreenProps<'Gall
           <EmptyState
             icon={Images}
             title="No galleries yet"
-            message="A gallery holds the photos of one flat, plot or area."
+            message="Add one for each flat, plot or area."
             action={
               canEdit ? { label: 'New gallery', icon: Plus, onPress: openCreateSheet } : undefined
             }

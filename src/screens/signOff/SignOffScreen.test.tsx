@@ -46,6 +46,16 @@ describe('Sign-off', () => {
     ]);
   });
 
+  it('lists every outstanding snag on request', async () => {
+    const { seed, photo, sync } = await openSignOff();
+    for (let count = 0; count < 11; count++) seed.createPin(photo.id);
+    await sync();
+
+    await press('Show all 12 outstanding');
+
+    expect(await screen.findByText('S-12')).toBeOnTheScreen();
+  });
+
   it('is refused without a signature', async () => {
     const { sync, listSignOffs } = await openSignOff();
 

@@ -49,6 +49,16 @@ describe('Snags', () => {
     expect(listReferences()).toEqual(['S-3']);
   });
 
+  it('mounts only the rows near the viewport', async () => {
+    const { seed, photo, sync } = await openSnags();
+
+    for (let count = 0; count < 298; count++) seed.createPin(photo.id);
+    await sync();
+
+    expect(screen.getByText('Open 300')).toBeOnTheScreen();
+    expect(listReferences().length).toBeLessThan(50);
+  });
+
   it('opens the photo on the pressed snag', async () => {
     const { navigation, photo, tileId } = await openSnags();
 
