@@ -38,7 +38,8 @@ interface ZoomGestureOptions {
 export function useZoomGestures(options: ZoomGestureOptions) {
   const { layout, zoom, draggedPinId, pageIndex, pageCount, isDrawing, onPageChange } = options;
   const pagePosition = useSharedValue(pageIndex);
-  const isSwiping = useSharedValue(false);
+  /** What the pan in progress moves. */
+  const panTarget = useSharedValue<'page' | 'image' | 'pin'>('image');
   const pageWidth = layout.frame.width;
 
   // A swipe ends less than a page from its target. Any other change of index is a jump.
@@ -50,7 +51,7 @@ export function useZoomGestures(options: ZoomGestureOptions) {
   const pinch = Gesture.Pinch()
     .withTestId('photo-pinch')
     .onStart(() => {
-      isSwiping.set(false);
+      panTarget.set('image');
       pagePosition.set(withTiming(pageIndex, ZOOM_TIMING));
     })
     .onChange(({ focalX, focalY, scaleChange }) => {
@@ -66,24 +67,25 @@ export function useZoomGestures(options: ZoomGestureOptions) {
     .averageTouches(true)
     .minPointers(isDrawing ? 2 : 1)
     .onStart(({ numberOfPointers }) => {
-      isSwiping.set(numberOfPointers === 1 && zoom.get().scale === 1 && !draggedPinId.get());
+      if (draggedPinId.get()) panTarget.set('pin');
+      else panTarget.set(numberOfPointers === 1 && zoom.get().scale === 1 ? 'page' : 'image');
     })
     .onChange(({ changeX, changeY, translationX }) => {
-      if (isSwiping.get()) {
+      if (panTarget.get() === 'page') {
         const position = pageIndex - translationX / pageWidth;
         pagePosition.set(clamp(position, -OVERSCROLL, pageCount - 1 + OVERSCROLL));
-      } else if (!draggedPinId.get()) {
+      } else if (panTarget.get() === 'image') {
         const { scale, x, y } = zoom.get();
         zoom.set(clampZoom({ scale, x: x + changeX, y: y + changeY }, layout));
       }
     })
     .onEnd((event) => {
-      if (isSwiping.get()) {
+      if (panTarget.get() === 'page') {
         const pages = { index: pageIndex, count: pageCount, width: pageWidth };
         const targetIndex = getSwipeTarget(event, pages);
         pagePosition.set(withTiming(targetIndex, ZOOM_TIMING));
         scheduleOnRN(onPageChange, targetIndex);
-      } else if (!draggedPinId.get() && !isDrawing) {
+      } else if (panTarget.get() === 'image' && !isDrawing) {
         const { scale, x, y } = zoom.get();
         const restX = x + event.velocityX * MOMENTUM_SECONDS;
         const restY = y + event.velocityY * MOMENTUM_SECONDS;

@@ -1,6 +1,11 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming, type SharedValue } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useDerivedValue,
+  withTiming,
+  type SharedValue,
+} from 'react-native-reanimated';
 
 import { PIN_MARKER_SIZE, PinMarker } from '@/components/common/PinMarker';
 import type { Snag } from '@/types/records';
@@ -29,15 +34,17 @@ export const CanvasPin = memo(function CanvasPin({
   onActivate,
 }: CanvasPinProps) {
   const { id, number, x, y } = snag.pin;
+  const liftScale = useDerivedValue(() =>
+    withTiming(movedPin.get()?.id === id ? 1.35 : 1, { duration: 120 }),
+  );
   const positionStyle = useAnimatedStyle(() => {
     const moved = movedPin.get();
-    const isMoved = moved !== null && moved.id === id;
-    const tip = toScreenPoint(isMoved ? moved : { x, y }, layout, zoom.get());
+    const tip = toScreenPoint(moved?.id === id ? moved : { x, y }, layout, zoom.get());
     return {
       transform: [
         { translateX: tip.x - MARKER_WIDTH / 2 },
         { translateY: tip.y - MARKER_HEIGHT },
-        { scale: withTiming(isMoved ? 1.35 : 1, { duration: 120 }) },
+        { scale: liftScale.get() },
       ],
     };
   });
