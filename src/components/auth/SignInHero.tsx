@@ -63,7 +63,7 @@ export function SignInHero() {
         </Text>
       </View>
       <Text variant="pageTitle" color="white">
-        Pin it. Fix it. Sign it off.
+        Pin it. Fix it. Sign&nbsp;it&nbsp;off.
       </Text>
     </View>
   );

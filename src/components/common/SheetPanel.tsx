@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode, Ref } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import { ScrollView, View, type DimensionValue } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -52,6 +52,9 @@ export function SheetPanel({
   children,
 }: SheetPanelProps) {
   const hasFooter = errorMessage !== undefined || Boolean(footer);
+  const [bodyHeight, setBodyHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const isBodyClipped = contentHeight > Math.ceil(bodyHeight) + 1;
   const insets = useSafeAreaInsets();
   const dragOffset = useSharedValue(0);
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
@@ -90,6 +93,8 @@ export function SheetPanel({
       {isScrollable ? (
         <ScrollView
           ref={scrollViewRef}
+          onLayout={({ nativeEvent }) => setBodyHeight(nativeEvent.layout.height)}
+          onContentSizeChange={(_width, nextHeight) => setContentHeight(nextHeight)}
           keyboardShouldPersistTaps="handled"
           contentContainerClassName="gap-4 px-page pb-2"
         >
@@ -98,7 +103,7 @@ export function SheetPanel({
       ) : (
         <View className="shrink grow">{children}</View>
       )}
-      {hasFooter && height !== undefined && <Divider />}
+      {hasFooter && (isBodyClipped || height !== undefined) && <Divider />}
       {hasFooter && (
         <View className="gap-2 px-page pt-3">
           {errorMessage !== undefined && <Notice tone="danger" message={errorMessage} />}

@@ -22,7 +22,7 @@ import { formatCount, joinDetails } from '@/utils/format';
 import { ChangeThumbnail } from './ChangeThumbnail';
 import { IssueDetailsSheet } from './IssueDetailsSheet';
 
-const BUTTON_PROPS = { variant: 'white', size: 'medium' } as const;
+const BUTTON_PROPS = { variant: 'white', size: 'medium', className: 'grow' } as const;
 
 export function IssueCard({ issue }: { issue: SyncIssue }) {
   const { title, text, file, dependants } = issue;

@@ -55,6 +55,18 @@ describe('Sync issues', () => {
     expect(await screen.findByText('3 changes waiting')).toBeOnTheScreen();
   });
 
+  it('lists a photo whose file is lost as not sent, with the reason', async () => {
+    const { device, setOnline, sync, navigate } = await captureOffline();
+    device.disk.files.clear();
+    await setOnline(true);
+    await sync();
+
+    await navigate('SyncIssues');
+
+    expect(await screen.findByText("Couldn't send · still on this phone")).toBeOnTheScreen();
+    expect(screen.getByText('The file is no longer on this phone.')).toBeOnTheScreen();
+  });
+
   it('adds a rejected photo, with its note, to another gallery', async () => {
     const { server, owner, otherGallery, sync, listPhotos } = await openRejectedPhoto();
 
