@@ -14,7 +14,7 @@ async function captureViewports(page: Page, name: string, { fullPage = false } =
   for (const viewport of CLIENT_VIEWPORTS) {
     await page.setViewportSize(viewport);
     await page.evaluate(async () => {
-      const images = [...document.images];
+      const images = Array.from(document.images);
       images.forEach((image) => (image.loading = 'eager'));
       await Promise.allSettled([document.fonts.ready, ...images.map((image) => image.decode())]);
     });

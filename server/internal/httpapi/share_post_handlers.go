@@ -47,7 +47,7 @@ func parseFixReport(reader *multipart.Reader) (share.FixReport, error) {
 	for {
 		part, err := reader.NextPart()
 		// A wrapped io.EOF is a body that ended before its closing boundary.
-		if err == io.EOF {
+		if errors.Is(err, io.EOF) && errors.Unwrap(err) == nil {
 			return report, nil
 		}
 		if err != nil {

@@ -44,7 +44,7 @@ func TestFormLimitsEqualTheContract(t *testing.T) {
 	} {
 		assert.EqualValues(t, *schemas[schemaName].Value.MaxLength, limitsByName[limitName], limitName)
 	}
-	assert.EqualValues(t, *schemas["FileSize"].Value.Max, limitsByName["fixPhotoBytes"])
+	assert.Equal(t, int(*schemas["FileSize"].Value.Max), limitsByName["fixPhotoBytes"])
 }
 
 func TestStrokePathIsInThousandthsOfTheLongEdge(t *testing.T) {
