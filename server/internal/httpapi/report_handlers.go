@@ -23,9 +23,8 @@ func (s *server) ExportProject(ctx context.Context, request api.ExportProjectReq
 	if err != nil {
 		return nil, err
 	}
-	sendLinkDownload(ctx, "application/zip", share.Download{
+	return nil, sendLinkDownload(ctx, "application/zip", share.Download{
 		FileName: archive.FileName,
 		Write:    func(output io.Writer) error { return archive.Write(ctx, output) },
 	})
-	return nil, nil
 }

@@ -107,13 +107,15 @@ func TestInternalNotesAndLinkCommentsArePrintedOnlyOnRequest(t *testing.T) {
 	assert.Regexp(t, "Tiles ordered.*Withhold payment.*Invoice to follow", onRequest)
 }
 
-func TestDatesAreInTheRequestedTimeZone(t *testing.T) {
+func TestDatesAreInTheRequestedTimeZoneOrElseUTC(t *testing.T) {
 	f := newFixture(t)
 	f.owner.CreatePin(f.owner.CreatePhoto(f.Gallery.ID, apptest.Fields{"takenAt": time.Date(2025, 6, 30, 23, 30, 0, 0, time.UTC)}).ID)
 
-	document := f.readPDF(api.ReportRequest{ProjectID: &f.Project.ID, TimeZone: new("Europe/London")})
+	for timeZone, expectedDate := range map[string]string{"Europe/London": "1 Jul 2025", "GMT+01:00": "1 Jul 2025", "Mars/Olympus": "30 Jun 2025"} {
+		document := f.readPDF(api.ReportRequest{ProjectID: &f.Project.ID, TimeZone: &timeZone})
 
-	assert.Contains(t, document.JoinText(), "Photo 1 · 1 Jul 2025")
+		assert.Contains(t, document.JoinText(), "Photo 1 · "+expectedDate, timeZone)
+	}
 }
 
 func TestADamagedPhotoDoesNotFailTheReport(t *testing.T) {

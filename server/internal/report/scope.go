@@ -34,14 +34,7 @@ func resolveScope(db *gorm.DB, orgID uuid.UUID, request api.ReportRequest) (scop
 	if request.ProjectID == nil && request.GalleryID == nil && request.PinIds == nil {
 		return scope{}, apierror.InvalidRequest("One of projectId, galleryId and pinIds is required.")
 	}
-	resolved := scope{orgID: orgID, request: request, location: time.UTC}
-	if request.TimeZone != nil {
-		location, err := time.LoadLocation(*request.TimeZone)
-		if err != nil {
-			return scope{}, apierror.InvalidRequest("timeZone must be an IANA zone such as Europe/London.")
-		}
-		resolved.location = location
-	}
+	resolved := scope{orgID: orgID, request: request, location: parseTimeZone(request.TimeZone)}
 	projectID := request.ProjectID
 	if request.GalleryID != nil {
 		if err := findLiveRecord(db, &resolved.gallery, "gallery", *request.GalleryID, orgID); err != nil {
@@ -57,6 +50,21 @@ func resolveScope(db *gorm.DB, orgID uuid.UUID, request api.ReportRequest) (scop
 	}
 	err := findLiveRecord(db, &resolved.project, "project", *projectID, orgID)
 	return resolved, err
+}
+
+// parseTimeZone accepts an IANA name, or an offset such as "GMT+01:00" as Android may report. Any
+// other timeZone means UTC: the phone chooses the value, so its user could not correct a refusal.
+func parseTimeZone(timeZone *string) *time.Location {
+	if timeZone == nil {
+		return time.UTC
+	}
+	if location, err := time.LoadLocation(*timeZone); err == nil {
+		return location
+	}
+	if parsed, err := time.ParseInLocation("GMT-07:00", *timeZone, time.UTC); err == nil {
+		return parsed.Location()
+	}
+	return time.UTC
 }
 
 func findLiveRecord(db *gorm.DB, record any, entityName string, id, orgID uuid.UUID) error {

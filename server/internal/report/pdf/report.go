@@ -19,6 +19,8 @@ const (
 	maxSideAspectRatio = 1.9
 	maxSideSnagCount   = 5
 
+	maxBlankHeight = contentHeight * 0.4
+
 	captionGap = 6.0
 	snagGap    = 14.0
 	photoGap   = 18.0
@@ -89,12 +91,10 @@ func (r *reportLayout) placePhoto(ctx context.Context, heading block, gallery sn
 	}
 	rows, attachPhoto := r.arrangePhoto(image, photo, snags, maxBodyHeight)
 
-	// A photo starts a new page unless all of it fits on this one, or all of it fits on no page.
-	requiredHeight := top.height + attachPhoto(stackRows(rows)).height
-	if requiredHeight > contentHeight {
-		requiredHeight = top.height + attachPhoto(rows[0]).height
-	}
-	if !r.hasSpaceFor(requiredHeight) {
+	// A photo's snags move to the next page together, unless that leaves maxBlankHeight unused.
+	wholeHeight := top.height + attachPhoto(stackRows(rows)).height
+	firstRowHeight := top.height + attachPhoto(rows[0]).height
+	if !r.hasSpaceFor(max(firstRowHeight, min(wholeHeight, maxBlankHeight))) {
 		r.addPage()
 	}
 	for {

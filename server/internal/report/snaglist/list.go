@@ -110,7 +110,7 @@ func (l *List) IsOverdue(snag Snag) bool {
 
 // FormatTitle returns title, or the text that stands for an empty one.
 func FormatTitle(title string) string {
-	return cmp.Or(title, "Untitled snag")
+	return cmp.Or(title, "No title")
 }
 
 // FormatState returns the app's label for state.
