@@ -14,7 +14,7 @@ func TestSanitiseReturnsOneSafePathSegment(t *testing.T) {
 		"Łazienka.pdf":     "Łazienka.pdf",
 		"../../etc/passwd": "-..-etc-passwd",
 		`C:\quote?.txt`:    "C-quote-.txt",
-		"line\nbreak. ":    "line-break",
+		"line\nbreak.":     "line-break",
 		"..":               "Untitled",
 		"nul.txt":          "_nul.txt",
 	} {

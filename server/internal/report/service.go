@@ -6,8 +6,7 @@ import (
 	"errors"
 	"fmt"
 	"time"
-	// The server's image has no zone database.
-	_ "time/tzdata"
+	_ "time/tzdata" // The server's image has no zone database.
 
 	"github.com/google/uuid"
 	"golang.org/x/sync/semaphore"
