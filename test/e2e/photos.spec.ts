@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import type { ApiUser } from '../../dev/seed/apiUser';
 import { fillField, getControl, pressButtons } from './support/controls';
-import { expect, test } from './support/fixtures';
+import { expect, test as base } from './support/fixtures';
 import {
   dragOnPhoto,
   expectPinAt,
@@ -16,6 +16,10 @@ import {
   seedGallery,
   tapPhoto,
 } from './support/photos';
+
+const test = base.extend<{ user: ApiUser }>({
+  user: async ({ createUser }, provide) => provide(await createUser()),
+});
 
 const CENTRE = { x: 0.5, y: 0.5 };
 
@@ -33,10 +37,9 @@ async function openFirstPhoto(page: Page) {
 }
 
 test('acceptance check 2: photos and a pin made offline reach a second device', async ({
-  createUser,
+  user,
   openPhone,
 }) => {
-  const user = await createUser();
   await seedGallery(user);
   const phone = await openPhone(user);
   const { page } = phone;
@@ -64,10 +67,9 @@ test('acceptance check 2: photos and a pin made offline reach a second device', 
 });
 
 test('acceptance check 3: a pin stays on its spot after zooming and reopening', async ({
-  createUser,
+  user,
   openPhone,
 }) => {
-  const user = await createUser();
   await seedPhoto(user);
   const phone = await openPhone(user);
   const { page } = phone;
@@ -91,10 +93,9 @@ test('acceptance check 3: a pin stays on its spot after zooming and reopening', 
 });
 
 test('acceptance check 4: resolving and reopening a pin change the badge', async ({
-  createUser,
+  user,
   openPhone,
 }) => {
-  const user = await createUser();
   const { photoId } = await seedPin(user);
   await user.create('pin', { photoId, x: 0.2, y: 0.7 });
   const { page } = await openPhone(user);
@@ -113,10 +114,9 @@ test('acceptance check 4: resolving and reopening a pin change the badge', async
 });
 
 test('acceptance check 5: undo leaves one of two strokes after reopening', async ({
-  createUser,
+  user,
   openPhone,
 }) => {
-  const user = await createUser();
   await seedPhoto(user);
   const phone = await openPhone(user);
   const { page } = phone;
@@ -149,10 +149,9 @@ test('acceptance check 10: a viewer sees no pin or draw controls', async ({ demo
 });
 
 test('acceptance check 12: a 30 MB file is refused and nothing is queued', async ({
-  createUser,
+  user,
   openPhone,
 }) => {
-  const user = await createUser();
   await seedPin(user);
   const phone = await openPhone(user);
   const { page } = phone;
@@ -172,8 +171,7 @@ test('acceptance check 12: a 30 MB file is refused and nothing is queued', async
   await expectSyncStatus(page, 'Offline');
 });
 
-test('three snags in a row take 4 taps each', async ({ createUser, openPhone }) => {
-  const user = await createUser();
+test('three snags in a row take 4 taps each', async ({ user, openPhone }) => {
   await user.update('pinTask', await seedPin(user), { room: 'Kitchen' });
   const { page } = await openPhone(user);
   const snags = [
@@ -198,8 +196,7 @@ test('three snags in a row take 4 taps each', async ({ createUser, openPhone }) 
     .toEqual(expect.arrayContaining(snags.map((snag) => expect.objectContaining(snag))));
 });
 
-test('a long press drags a pin', async ({ createUser, openPhone }) => {
-  const user = await createUser();
+test('a long press drags a pin', async ({ user, openPhone }) => {
   await seedPin(user);
   const { page } = await openPhone(user);
   await openFirstPhoto(page);

@@ -169,7 +169,7 @@ test('long text and deletion by a colleague', async ({ createUser, openPhone }) 
   await pressButtons(page, 'Back');
   await getControl(page, /^Projects/, 'tab').click();
   await openGallery(page);
-  await pressButtons(page, 'Open pins only 0');
+  await pressButtons(page, 'Open pins 0');
   await captureScreen(page, 'gallery-no-matches');
 
   await pressButtons(page, 'Show all photos', /^Photo 1,/);

@@ -77,6 +77,7 @@ export function ChoicePickerSheet(props: ChoicePickerSheetProps) {
     >
       <TextField
         label={`Find or type a ${field}`}
+        placeholder={`For example, ${DEFAULT_CHOICES[field][0]}`}
         value={query}
         onChangeText={setQuery}
         errorMessage={lengthError}

@@ -4,6 +4,7 @@ import type { Role } from '@/types/api';
 
 import { fillIn, press } from '../../../test/native/interactions';
 import { createFixture, renderApp } from '../../../test/native/renderApp';
+import { createSyncedLister } from '../../../test/native/syncedRecords';
 
 function seedPin(role: Role = 'owner') {
   const fixture = createFixture({ role });
@@ -27,13 +28,7 @@ async function openPin(seeded = seedPin()) {
   const app = await renderApp(seeded);
   await app.navigate('PhotoViewer', { photoId: seeded.photo.id, pinId: seeded.pin.id });
   await screen.findByText('Pin 1 · S-1');
-  async function listSynced<Name extends 'pins' | 'pinTasks' | 'pinNotes' | 'attachments'>(
-    name: Name,
-  ) {
-    await app.sync();
-    return app.server.listRecords(app.owner.orgId, name);
-  }
-  return { ...seeded, ...app, listSynced };
+  return { ...seeded, ...app, listSynced: createSyncedLister(app) };
 }
 
 describe('notes', () => {

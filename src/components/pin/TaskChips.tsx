@@ -38,7 +38,7 @@ interface TaskChipsProps {
   onChange?: (changes: TaskFields) => void;
 }
 
-/** A snag's trade, assignee, due date, room and priority. Each chip opens its picker. */
+/** A snag's trade, room, assignee, due date and priority. Each chip opens its picker. */
 export function TaskChips({ task, onChange }: TaskChipsProps) {
   const [openField, setOpenField] = useState<keyof TaskFields>();
   const getUserName = useUserName();
@@ -48,9 +48,9 @@ export function TaskChips({ task, onChange }: TaskChipsProps) {
   const priority = task.priority === 'high' && 'High priority';
   const chips = [
     { field: 'trade', name: 'Trade', icon: Hammer, value: task.trade },
+    { field: 'room', name: 'Room', icon: DoorOpen, value: task.room },
     { field: 'assigneeUserId', name: 'Assignee', icon: User, value: assignee },
     { field: 'dueDate', name: 'Due date', icon: Calendar, value: dueDate },
-    { field: 'room', name: 'Room', icon: DoorOpen, value: task.room },
     { field: 'priority', name: 'Priority', icon: Flag, value: priority },
   ] as const;
 

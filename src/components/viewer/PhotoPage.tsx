@@ -56,6 +56,7 @@ export function PhotoPage(props: PhotoPageProps) {
         <View pointerEvents="none" className="flex-1">
           <PhotoImage
             media={photo}
+            accessibilityLabel={`Site photo ${index + 1}`}
             size={isActive ? 'original' : 'display'}
             style={StyleSheet.absoluteFill}
           />

@@ -4,16 +4,13 @@ import type { Coordinates } from '@/device/captureTypes';
 
 import { press } from '../../../test/native/interactions';
 import { createFixture, renderApp } from '../../../test/native/renderApp';
+import { createSyncedLister } from '../../../test/native/syncedRecords';
 
 async function openCapture(fixture = createFixture()) {
   const gallery = fixture.seed.createGallery(fixture.seed.createProject().id);
   const app = await renderApp(fixture);
   await app.navigate('Capture', { galleryId: gallery.id });
-  async function listSyncedPhotos() {
-    await app.sync();
-    return app.server.listRecords(app.owner.orgId, 'photos');
-  }
-  return { ...app, listSyncedPhotos };
+  return { ...app, listSynced: createSyncedLister(app) };
 }
 
 async function takeFirstPhoto() {
@@ -33,11 +30,11 @@ it('saves a photo for every press of a burst', async () => {
 it('adds the location to a shot', async () => {
   const fixture = createFixture();
   fixture.device.capture.coordinates = { lat: 53.4, lng: -2.2 };
-  const { listSyncedPhotos } = await openCapture(fixture);
+  const { listSynced } = await openCapture(fixture);
 
   await takeFirstPhoto();
 
-  expect(await listSyncedPhotos()).toMatchObject([{ lat: 53.4, lng: -2.2 }]);
+  expect(await listSynced('photos')).toMatchObject([{ lat: 53.4, lng: -2.2 }]);
 });
 
 it('saves a shot before the first location fix, and adds the fix later', async () => {
@@ -47,12 +44,12 @@ it('saves a shot before the first location fix, and adds the fix later', async (
     reportFix = listener;
     return () => undefined;
   };
-  const { listSyncedPhotos } = await openCapture(fixture);
+  const { listSynced } = await openCapture(fixture);
   await takeFirstPhoto();
 
   await act(async () => reportFix({ lat: 53.4, lng: -2.2 }));
 
-  expect(await listSyncedPhotos()).toMatchObject([{ lat: 53.4, lng: -2.2 }]);
+  expect(await listSynced('photos')).toMatchObject([{ lat: 53.4, lng: -2.2 }]);
 });
 
 it('turns the torch off when the camera flips', async () => {

@@ -32,7 +32,7 @@ const listTiles = () => screen.queryAllByRole('button', { name: /^Photo \d/ });
 it('filters to the photos with open pins', async () => {
   await openGallery();
 
-  await press('Open pins only 1');
+  await press('Open pins 1');
 
   expect(listTiles()).toHaveLength(1);
   expect(listTiles()[0]).toHaveAccessibleName('Photo 1, 1 open, 1 resolved');
@@ -43,7 +43,7 @@ it('keeps the filters visible when no photo matches', async () => {
   seeded.seed.update('pin', seeded.pin.id, { status: 'resolved' });
   await openGallery(seeded);
 
-  await press('Open pins only 0');
+  await press('Open pins 0');
 
   expect(screen.getByText('No open pins')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'All 2' })).toBeOnTheScreen();

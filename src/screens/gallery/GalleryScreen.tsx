@@ -1,7 +1,7 @@
 import { usePreventRemove } from '@react-navigation/native';
 import Share from 'lucide-react-native/icons/share';
 import { useCallback, useState } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { BottomBar } from '@/components/common/BottomBar';
 import { Button } from '@/components/common/Button';
@@ -85,20 +85,22 @@ export function GalleryScreen({ navigation, route }: RootScreenProps<'Gallery'>)
           }
         />
       )}
-      <View className="flex-row flex-wrap items-center gap-x-2 px-page pb-1">
+      <View className="flex-row items-center justify-end gap-1 pb-1 pr-page">
         {photos.length > 0 && (
-          <>
+          <ScrollView
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            contentContainerClassName="gap-2 pl-page"
+          >
             <Chip label={`All ${photos.length}`} isSelected={!isFiltered} onPress={showAll} />
             <Chip
-              label={`Open pins only ${photosWithOpenPins.length}`}
+              label={`Open pins ${photosWithOpenPins.length}`}
               isSelected={isFiltered}
               onPress={() => setIsFiltered(true)}
             />
-          </>
+          </ScrollView>
         )}
-        <View className="grow items-end">
-          <SyncBanner />
-        </View>
+        <SyncBanner />
       </View>
       {shownPhotos.length > 0 ? (
         <PhotoGrid

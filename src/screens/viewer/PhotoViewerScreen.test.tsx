@@ -5,6 +5,7 @@ import type { Role } from '@/types/api';
 
 import { fillIn, press } from '../../../test/native/interactions';
 import { createFixture, renderApp } from '../../../test/native/renderApp';
+import { createSyncedLister } from '../../../test/native/syncedRecords';
 
 // A 4:3 photo covers x 0 to 400 and y 200 to 500 of this frame.
 const FRAME = { x: 0, y: 100, width: 400, height: 500 };
@@ -21,11 +22,7 @@ async function openViewer(seeded = seedPhoto()) {
   const app = await renderApp(seeded);
   await app.navigate('PhotoViewer', { photoId: seeded.photo.id });
   fireEvent(await screen.findByTestId('photo-frame'), 'layout', { nativeEvent: { layout: FRAME } });
-  async function listSynced<Name extends 'pins' | 'pinTasks' | 'pinNotes' | 'strokes'>(name: Name) {
-    await app.sync();
-    return app.server.listRecords(app.owner.orgId, name);
-  }
-  return { ...seeded, ...app, listSynced };
+  return { ...seeded, ...app, listSynced: createSyncedLister(app) };
 }
 
 /** The first event begins the gesture, and the last one ends it. */
