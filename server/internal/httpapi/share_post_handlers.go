@@ -31,9 +31,6 @@ func (s *server) PostLinkFixReport(ctx context.Context, request api.PostLinkFixR
 	}
 	report.PinID = request.PinID
 	comment, err := s.Links.ReportFix(ctx, getLink(ctx), report)
-	if errors.Is(err, io.ErrUnexpectedEOF) && apierror.From(err).Code == api.ErrorCodeInternal {
-		return nil, apierror.InvalidRequest("photo ended before its closing boundary.").WithCause(err)
-	}
 	if err != nil && report.Photo != nil {
 		// A browser that is still sending reports an early response as a lost connection.
 		_, _ = io.Copy(io.Discard, report.Photo)
