@@ -42,7 +42,7 @@ func renderJPEG(source io.Reader, target encoding) ([]byte, error) {
 	if err != nil {
 		return nil, fmt.Errorf("decode image: %w", err)
 	}
-	picture := imaging.Fit(decoded.SingleFrame(), target.maxEdge, target.maxEdge, target.filter)
+	picture := imaging.Fit(halveForResize(decoded.SingleFrame(), target.maxEdge), target.maxEdge, target.maxEdge, target.filter)
 	picture = convertToSRGB(picture, decoded.Metadata)
 	if !imaging.IsOpaque(picture) {
 		picture = imaging.PasteOntoBackground(picture, color.White)
