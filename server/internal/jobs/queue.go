@@ -23,6 +23,11 @@ const (
 	uniqueDuration = 45 * time.Second
 )
 
+const (
+	defaultQueueName     = "default"
+	lowPriorityQueueName = "low"
+)
+
 // Cron specifications for Schedule, in UTC.
 const (
 	EveryMinute      = "* * * * *"
@@ -56,6 +61,8 @@ func NewQueue(redisClient *redis.Client, options Options, logger *slog.Logger) *
 		client:  asynq.NewClientFromRedisClient(redisClient),
 		server: asynq.NewServerFromRedisClient(redisClient, asynq.Config{
 			Concurrency:       workerCount,
+			Queues:            map[string]int{defaultQueueName: 2, lowPriorityQueueName: 1},
+			StrictPriority:    true,
 			TaskCheckInterval: options.PollInterval,
 			ShutdownTimeout:   shutdownTimeout,
 			Logger:            asynqLogger{logger},
@@ -88,9 +95,18 @@ func (q *Queue) Schedule(taskType, cronSpec string, run func(ctx context.Context
 // Enqueue submits a task unless an identical one is pending. A failure is logged and not returned,
 // so that a Redis outage fails no request.
 func (q *Queue) Enqueue(ctx context.Context, taskType, payload string) {
+	q.enqueue(ctx, defaultQueueName, taskType, payload)
+}
+
+// EnqueueWithLowPriority is Enqueue for bulk work. The task starts only when no other is waiting.
+func (q *Queue) EnqueueWithLowPriority(ctx context.Context, taskType, payload string) {
+	q.enqueue(ctx, lowPriorityQueueName, taskType, payload)
+}
+
+func (q *Queue) enqueue(ctx context.Context, queueName, taskType, payload string) {
 	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), enqueueTimeout)
 	defer cancel()
-	task := asynq.NewTask(taskType, []byte(payload), asynq.MaxRetry(maxRetryCount), asynq.Unique(uniqueDuration))
+	task := asynq.NewTask(taskType, []byte(payload), asynq.Queue(queueName), asynq.MaxRetry(maxRetryCount), asynq.Unique(uniqueDuration))
 	if _, err := q.client.EnqueueContext(ctx, task); err != nil && !errors.Is(err, asynq.ErrDuplicateTask) {
 		q.logger.WarnContext(ctx, "enqueue failed", "taskType", taskType, "error", err)
 	}

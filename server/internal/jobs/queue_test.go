@@ -3,6 +3,7 @@ package jobs_test
 import (
 	"context"
 	"log/slog"
+	"strconv"
 	"sync/atomic"
 	"testing"
 	"time"
@@ -55,4 +56,25 @@ func TestIdenticalPendingTasksRunOnce(t *testing.T) {
 
 	require.Len(t, payloads, 2)
 	assert.ElementsMatch(t, []string{"first", "last"}, []string{<-payloads, <-payloads})
+}
+
+func TestTaskDoesNotWaitForEarlierLowPriorityTasks(t *testing.T) {
+	queue := newQueue(t)
+	var hasRun atomic.Bool
+	queue.Handle("urgent", func(context.Context, string) error {
+		hasRun.Store(true)
+		return nil
+	})
+	queue.Handle("bulk", func(context.Context, string) error {
+		<-t.Context().Done()
+		return nil
+	})
+	for index := range 20 {
+		queue.EnqueueWithLowPriority(t.Context(), "bulk", strconv.Itoa(index))
+	}
+	queue.Enqueue(t.Context(), "urgent", "")
+
+	require.NoError(t, queue.Start())
+
+	apptest.WaitUntil(t, "the urgent task has run", hasRun.Load)
 }

@@ -8,7 +8,6 @@ import (
 	"io"
 
 	"github.com/kovidgoyal/imaging"
-	"github.com/kovidgoyal/imaging/prism/meta"
 )
 
 // encoding describes a JPEG derived from a stored image.
@@ -51,37 +50,6 @@ func renderJPEG(source io.Reader, target encoding) ([]byte, error) {
 		picture = transform(picture)
 	}
 	return encodeJPEG(imaging.AsNRGBA(picture), target)
-}
-
-// convertToSRGB applies the image's colour profile, if it has a usable one.
-func convertToSRGB(picture image.Image, metadata *meta.Data) image.Image {
-	profile, err := metadata.ICCProfile()
-	if err != nil || profile == nil {
-		return picture
-	}
-	converted, err := imaging.ConvertToSRGB(profile, imaging.Relative, true, picture)
-	if err != nil {
-		return picture
-	}
-	return converted
-}
-
-// getOrientation returns the EXIF orientation. Absent or damaged EXIF means 1, upright.
-func getOrientation(metadata *meta.Data) int {
-	// Exif returns the readable tags together with an error for the unreadable ones.
-	tags, _ := metadata.Exif()
-	if tags == nil {
-		return 1
-	}
-	tag, err := tags.Get("Orientation")
-	if err != nil || tag.Count == 0 {
-		return 1
-	}
-	orientation, err := tag.Int(0)
-	if err != nil {
-		return 1
-	}
-	return orientation
 }
 
 func encodeJPEG(picture image.Image, target encoding) ([]byte, error) {

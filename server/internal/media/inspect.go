@@ -12,7 +12,7 @@ import (
 	"snaglens/server/internal/model"
 )
 
-// inspectFile sets the type and dimensions of blob from the headers of the file at path.
+// inspectFile sets the type, dimensions and decoded size of blob from the headers of the file at path.
 func inspectFile(path string, blob *model.Blob) error {
 	file, err := os.Open(path)
 	if err != nil {
@@ -25,23 +25,31 @@ func inspectFile(path string, blob *model.Blob) error {
 		return fmt.Errorf("detect file type: %w", err)
 	}
 	blob.MimeType = mimeType.String()
-	if mimetype.EqualsAny(blob.MimeType, "image/jpeg", "image/png", "image/webp") {
-		blob.Width, blob.Height = readStillImageSize(file, blob.SizeBytes)
-	}
-	blob.IsImage = blob.GetPixelCount() > 0 && blob.GetPixelCount() <= model.MaxImagePixelCount
+	inspectStillImage(file, blob)
+	blob.IsImage = blob.GetPixelCount() > 0 && blob.DescribeExceededLimit() == ""
 	return nil
 }
 
-// readStillImageSize returns 0, 0 for damaged headers, and for an animation, whose decoded size
-// the pixel limit would not bound.
-func readStillImageSize(file io.ReaderAt, sizeBytes int64) (width, height int) {
-	config, _, err := image.DecodeConfig(io.NewSectionReader(file, 0, sizeBytes))
+// inspectStillImage leaves blob unchanged for an unsupported format, for damaged headers, and for an
+// animation, whose decoded size its dimensions would not bound.
+func inspectStillImage(file io.ReaderAt, blob *model.Blob) {
+	openReader := func() *io.SectionReader { return io.NewSectionReader(file, 0, blob.SizeBytes) }
+	estimateBytesPerPixel, isSupported := bytesPerPixelEstimators[blob.MimeType]
+	if !isSupported {
+		return
+	}
+	config, _, err := image.DecodeConfig(openReader())
 	if err != nil {
-		return 0, 0
+		return
 	}
-	metadata, _, err := autometa.Load(io.NewSectionReader(file, 0, sizeBytes))
+	bytesPerPixel, isSafe := estimateBytesPerPixel(openReader(), config)
+	if !isSafe {
+		return
+	}
+	metadata, _, err := autometa.Load(openReader())
 	if err != nil || metadata == nil || metadata.HasFrames {
-		return 0, 0
+		return
 	}
-	return config.Width, config.Height
+	blob.Width, blob.Height = config.Width, config.Height
+	blob.DecodedSizeBytes = int64(float64(min(blob.GetPixelCount(), model.MaxImagePixelCount)) * bytesPerPixel)
 }

@@ -28,7 +28,7 @@ func stripJPEGMetadata(data []byte) []byte {
 		stripped = append(stripped, data[:prefixIndex]...)
 		data = data[prefixIndex:]
 
-		segment := data[:getSegmentLength(data)]
+		segment := data[:min(len(data), getDeclaredSegmentLength(data))]
 		data = data[len(segment):]
 		if !isMetadataSegment(segment) {
 			stripped = append(stripped, segment...)
@@ -39,8 +39,8 @@ func stripJPEGMetadata(data []byte) []byte {
 	}
 }
 
-// getSegmentLength returns the length, marker included, of the segment at the start of data.
-func getSegmentLength(data []byte) int {
+// getDeclaredSegmentLength returns the length, marker included, of the segment at the start of data.
+func getDeclaredSegmentLength(data []byte) int {
 	marker := data[1]
 	switch {
 	case marker == markerPrefix: // A fill byte.
@@ -50,7 +50,7 @@ func getSegmentLength(data []byte) int {
 	case len(data) < 4:
 		return len(data)
 	default:
-		return min(len(data), 2+int(binary.BigEndian.Uint16(data[2:])))
+		return 2 + int(binary.BigEndian.Uint16(data[2:]))
 	}
 }
 

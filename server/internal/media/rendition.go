@@ -9,6 +9,7 @@ import (
 	"net/http"
 	"os"
 	"runtime"
+	"runtime/debug"
 
 	"github.com/google/uuid"
 	"github.com/kovidgoyal/imaging"
@@ -18,6 +19,9 @@ import (
 	"snaglens/server/internal/apierror"
 	"snaglens/server/internal/model"
 )
+
+// largeImageBytes is above the decoded size of any photo that the app has compressed.
+const largeImageBytes = 50_000_000
 
 // Size names a rendition.
 type Size = api.RenditionSize
@@ -99,7 +103,8 @@ func (s *Service) SaveReencodedImage(ctx context.Context, orgID uuid.UUID, conte
 	return s.Save(ctx, orgID, bytes.NewReader(data))
 }
 
-// BuildRenditions writes each missing rendition of the blob with key.
+// BuildRenditions writes each missing rendition of the blob with key. A damaged image is not an
+// error, because no retry would repair it.
 func (s *Service) BuildRenditions(ctx context.Context, key string) error {
 	blob, err := s.findBlob(ctx, "key = ?", key)
 	if err != nil {
@@ -107,6 +112,9 @@ func (s *Service) BuildRenditions(ctx context.Context, key string) error {
 	}
 	for _, size := range allSizes {
 		if err := s.buildRendition(ctx, blob, size); err != nil {
+			if apierror.From(err).Code == api.ErrorCodeUnsupportedMedia {
+				return nil
+			}
 			return err
 		}
 	}
@@ -133,17 +141,21 @@ func (s *Service) buildRendition(ctx context.Context, blob model.Blob, size Size
 	return err
 }
 
-// render decodes the file at path, which blob describes, within the process's pixel budget.
+// render decodes the file at path, which blob describes, within the process's memory budget.
 func (s *Service) render(ctx context.Context, blob model.Blob, path string, target encoding) ([]byte, error) {
 	if err := blob.ValidateImage(); err != nil {
 		return nil, err
 	}
 	// The minimum weight limits small images to one decode per processor.
-	weight := max(blob.GetPixelCount(), model.MaxImagePixelCount/int64(runtime.GOMAXPROCS(0)))
-	if err := s.decodedPixels.Acquire(ctx, weight); err != nil {
+	weight := max(blob.DecodedSizeBytes, model.MaxDecodedImageBytes/int64(runtime.GOMAXPROCS(0)))
+	if err := s.decodedBytes.Acquire(ctx, weight); err != nil {
 		return nil, err
 	}
-	defer s.decodedPixels.Release(weight)
+	defer s.decodedBytes.Release(weight)
+	if blob.DecodedSizeBytes > largeImageBytes {
+		// Otherwise the next decode allocates its buffers before the collector has freed these.
+		defer debug.FreeOSMemory()
+	}
 
 	source, err := os.ReadFile(path)
 	if err != nil {

@@ -44,19 +44,19 @@ type Service struct {
 	storage *Storage
 	queue   *jobs.Queue
 	now     func() time.Time
-	// decodedPixels bounds the pixels being decoded at once, and so memory and CPU use.
-	decodedPixels   *semaphore.Weighted
+	// decodedBytes bounds the images being decoded at once, and so memory and CPU use.
+	decodedBytes    *semaphore.Weighted
 	renditionBuilds singleflight.Group
 }
 
 // NewService returns a Service that enqueues TaskBuildRenditions on queue.
 func NewService(db *gorm.DB, storage *Storage, queue *jobs.Queue, now func() time.Time) *Service {
 	return &Service{
-		db:            db,
-		storage:       storage,
-		queue:         queue,
-		now:           now,
-		decodedPixels: semaphore.NewWeighted(model.MaxImagePixelCount),
+		db:           db,
+		storage:      storage,
+		queue:        queue,
+		now:          now,
+		decodedBytes: semaphore.NewWeighted(model.MaxDecodedImageBytes),
 	}
 }
 
@@ -90,7 +90,7 @@ func (s *Service) save(ctx context.Context, orgID uuid.UUID, uploadID *uuid.UUID
 		return s.findUploadedBlob(ctx, orgID, uploadID)
 	}
 	if blob.IsImage {
-		s.queue.Enqueue(ctx, TaskBuildRenditions, blob.Key)
+		s.queue.EnqueueWithLowPriority(ctx, TaskBuildRenditions, blob.Key)
 	}
 	return blob, nil
 }
@@ -127,7 +127,7 @@ func (s *Service) OpenBlob(blob model.Blob) (*os.File, error) {
 	return os.Open(s.storage.getBlobPath(blob.Key))
 }
 
-// Delete removes a blob's row and then its files. The purge job is its only caller.
+// Delete removes a blob's row and then its files. Only the purge jobs call it.
 func (s *Service) Delete(ctx context.Context, key string) error {
 	if err := s.db.WithContext(ctx).Delete(&model.Blob{Key: key}).Error; err != nil {
 		return fmt.Errorf("delete blob: %w", err)

@@ -1,6 +1,7 @@
 package model
 
 import (
+	"cmp"
 	"fmt"
 	"net/http"
 	"time"
@@ -11,8 +12,15 @@ import (
 	"snaglens/server/internal/apierror"
 )
 
-// MaxImagePixelCount bounds the memory of one decode. It admits a 48-megapixel phone photo.
-const MaxImagePixelCount = 50_000_000
+// Limits of an image that has renditions.
+const (
+	// MaxImagePixelCount admits a 48-megapixel phone photo.
+	MaxImagePixelCount = 50_000_000
+	// MaxDecodedImageBytes bounds the memory of one decode, and of all that a process runs at once.
+	MaxDecodedImageBytes = 200_000_000
+	// maxImageEdgeLength bounds the resampling filter's tables, which grow with the edge.
+	maxImageEdgeLength = 65_535
+)
 
 // Blob describes an immutable stored file.
 type Blob struct {
@@ -25,7 +33,9 @@ type Blob struct {
 	// Width and Height are as stored, before EXIF orientation, or 0 if the format is not supported.
 	Width  int
 	Height int
-	// IsImage is true for a still JPEG, PNG or WebP within MaxImagePixelCount.
+	// DecodedSizeBytes estimates the memory that the decoder needs for an image.
+	DecodedSizeBytes int64
+	// IsImage is true for a still JPEG, PNG or WebP that exceeds no limit.
 	IsImage   bool
 	CreatedAt time.Time
 }
@@ -40,9 +50,20 @@ func (b Blob) ValidateImage() error {
 	if b.IsImage {
 		return nil
 	}
-	message := fmt.Sprintf("This file (%s) can't be used as a photo. Use a still JPEG, PNG or WebP image.", b.MimeType)
-	if b.GetPixelCount() > MaxImagePixelCount {
-		message = fmt.Sprintf("This image is %d × %d pixels. The limit is %d megapixels.", b.Width, b.Height, MaxImagePixelCount/1_000_000)
-	}
+	message := cmp.Or(b.DescribeExceededLimit(), fmt.Sprintf("This file (%s) can't be used as a photo. Use a still JPEG, PNG or WebP image.", b.MimeType))
 	return apierror.New(http.StatusUnsupportedMediaType, api.ErrorCodeUnsupportedMedia, message)
+}
+
+// DescribeExceededLimit returns a message for the user, or an empty string if no limit is exceeded.
+func (b Blob) DescribeExceededLimit() string {
+	switch {
+	case b.GetPixelCount() > MaxImagePixelCount:
+		return fmt.Sprintf("This image is %d × %d pixels. The limit is %d megapixels.", b.Width, b.Height, MaxImagePixelCount/1_000_000)
+	case max(b.Width, b.Height) > maxImageEdgeLength:
+		return fmt.Sprintf("This image is %d × %d pixels. The longest side can be %d pixels.", b.Width, b.Height, maxImageEdgeLength)
+	case b.DecodedSizeBytes > MaxDecodedImageBytes:
+		return fmt.Sprintf("This image is %d × %d pixels, which is too large for its format. Use a smaller copy.", b.Width, b.Height)
+	default:
+		return ""
+	}
 }

@@ -66,6 +66,9 @@ func (s *Service) Update(ctx context.Context, orgID, userID uuid.UUID, update ap
 			}
 		}
 		if update.LogoBlobKey.IsSpecified() {
+			if err := releaseBlobs(tx, "key = ?", organisation.LogoBlobKey); err != nil {
+				return err
+			}
 			if organisation.LogoBlobKey, err = resolveLogo(tx, update.LogoBlobKey); err != nil {
 				return err
 			}

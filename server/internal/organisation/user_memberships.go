@@ -42,6 +42,9 @@ func RemoveUser(tx *database.Tx, userID uuid.UUID) error {
 			return err
 		}
 		if otherMemberCount == 0 {
+			if err := releaseBlobs(orgTx, "org_id = ?", organisation.ID); err != nil {
+				return err
+			}
 			return orgTx.Delete(&organisation).Error
 		}
 		err := checkOwnerRemains(orgTx, membership)

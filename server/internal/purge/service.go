@@ -17,8 +17,9 @@ const TaskPurgeRecords = "records:purge"
 const (
 	// appliedOpRetention must exceed the time that a device stays offline after losing a response.
 	appliedOpRetention = 90 * 24 * time.Hour
-	// minBlobAge gives a device time to push the record of a file that it has uploaded.
-	minBlobAge = 30 * 24 * time.Hour
+	// unreferencedBlobRetention gives a device time to push the record of a file that it has
+	// uploaded, and a backup time to copy the files that its database dump refers to.
+	unreferencedBlobRetention = 30 * 24 * time.Hour
 	// maxRowsPerStatement bounds the time for which a statement holds row locks.
 	maxRowsPerStatement = 5000
 )
@@ -92,13 +93,13 @@ func (s *Service) deleteUnreferencedBlobs(ctx context.Context) error {
 	var keys []string
 	err := s.db.WithContext(ctx).Raw(`
 		SELECT key FROM blobs
-		WHERE created_at <= ?
+		WHERE COALESCE(released_at, created_at) <= ?
 			AND NOT EXISTS (SELECT FROM photos WHERE blob_key = blobs.key)
 			AND NOT EXISTS (SELECT FROM attachments WHERE blob_key = blobs.key)
 			AND NOT EXISTS (SELECT FROM sign_offs WHERE snapshot_blob_key = blobs.key)
 			AND NOT EXISTS (SELECT FROM sign_offs WHERE certificate_blob_key = blobs.key)
 			AND NOT EXISTS (SELECT FROM organisations WHERE logo_blob_key = blobs.key)`,
-		s.now().Add(-minBlobAge)).Scan(&keys).Error
+		s.now().Add(-unreferencedBlobRetention)).Scan(&keys).Error
 	if err != nil {
 		return fmt.Errorf("list unreferenced blobs: %w", err)
 	}

@@ -11,6 +11,7 @@ import (
 
 	"snaglens/server/api"
 	"snaglens/server/internal/apptest"
+	"snaglens/server/internal/media"
 	"snaglens/server/internal/model"
 	"snaglens/server/internal/purge"
 )
@@ -143,4 +144,33 @@ func TestOpIDsAreKeptFor90Days(t *testing.T) {
 
 	assert.Equal(t, api.OpStatusApplied, purgeAfter(owner, 89*day).Push(create)[0].Status)
 	assert.Equal(t, api.OpStatusSuperseded, purgeAfter(owner, day).Push(create)[0].Status)
+}
+
+func TestAReplacedLogoIsKeptFor30DaysAfterItsLastUse(t *testing.T) {
+	owner := newOwner(t)
+	blobKey := owner.UploadFile(apptest.EncodeJPEG(t, 8, 8))
+	apptest.RequireStatus(t, owner.Patch(owner.GetOrgPath(), apptest.Fields{"logoBlobKey": blobKey}), http.StatusOK)
+	owner = purgeAfter(owner, 100*day)
+
+	apptest.RequireStatus(t, owner.Patch(owner.GetOrgPath(), apptest.Fields{"logoBlobKey": nil}), http.StatusOK)
+
+	assert.Equal(t, http.StatusOK, getMediaStatus(purgeAfter(owner, 29*day), blobKey))
+	assert.Equal(t, http.StatusNotFound, getMediaStatus(purgeAfter(owner, day), blobKey))
+}
+
+func TestADeletedOrganisationsBlobsAreKeptFor30Days(t *testing.T) {
+	owner := newOwner(t)
+	blobKey := owner.CreateSite().Photo.BlobKey
+	owner = purgeAfter(owner, 100*day)
+	findBlob := func() error {
+		_, err := owner.Server.Services.Media.Find(t.Context(), owner.OrgID, blobKey)
+		return err
+	}
+
+	apptest.RequireStatus(t, owner.Delete("/me"), http.StatusNoContent)
+
+	purgeAfter(owner, 29*day)
+	require.NoError(t, findBlob())
+	purgeAfter(owner, day)
+	assert.ErrorIs(t, findBlob(), media.ErrBlobNotFound)
 }

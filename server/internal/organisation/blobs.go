@@ -27,3 +27,9 @@ func resolveLogo(tx *database.OrgTx, blobKey nullable.Nullable[api.BlobKey]) (*s
 	}
 	return &blob.Key, blob.ValidateImage()
 }
+
+// releaseBlobs restarts the retention period of the blobs that condition selects. Without it, the
+// purge would delete an old blob as soon as its last reference is gone.
+func releaseBlobs(tx *database.OrgTx, condition string, value any) error {
+	return tx.Model(&model.Blob{}).Where(condition, value).Update("released_at", tx.Now).Error
+}
