@@ -31,6 +31,10 @@ var ErrUnauthorised = New(http.StatusUnauthorized, api.ErrorCodeUnauthorised, "S
 // An unknown organisation gets the same answer.
 var ErrNotMember = Forbidden("You are not a member of this organisation.")
 
+// ErrBodyInterrupted answers a request whose connection failed before the end of its body. It is a
+// 5xx because the app rejects its changes on a 4xx.
+var ErrBodyInterrupted = New(http.StatusServiceUnavailable, api.ErrorCodeUnavailable, "The connection was interrupted. Try again.")
+
 func (e *Error) Error() string {
 	if e.Cause != nil {
 		return fmt.Sprintf("%s: %v", e.Code, e.Cause)
@@ -77,8 +81,12 @@ func RateLimited(message string, retryAfter time.Duration) *Error {
 	return &Error{Status: http.StatusTooManyRequests, Code: api.ErrorCodeRateLimited, Message: message, RetryAfter: retryAfter}
 }
 
-// From returns the public form of err. An error that has none is a 500 with a fixed message.
+// From returns the public form of err. An error that has none is a 500 with a fixed message. A
+// failure to read the body takes precedence over the error that its parser wrapped it in.
 func From(err error) *Error {
+	if errors.Is(err, ErrBodyInterrupted) {
+		return ErrBodyInterrupted
+	}
 	if sizeError, ok := errors.AsType[*http.MaxBytesError](err); ok {
 		return TooLarge(fmt.Sprintf("The request body is larger than %d bytes.", sizeError.Limit))
 	}

@@ -71,7 +71,7 @@ func enforceContract(operations map[operationKey]operation, authService *auth.Se
 		if !isInContract {
 			return
 		}
-		c.Request.Body = http.MaxBytesReader(c.Writer, c.Request.Body, current.getMaxBodyBytes())
+		c.Request.Body = http.MaxBytesReader(c.Writer, requestBody{c.Request.Body}, current.getMaxBodyBytes())
 		if current.requiresToken {
 			if err := authenticateRequest(c, authService); err != nil {
 				apierror.Abort(c, err)

@@ -52,15 +52,9 @@ func logRequests(logger *slog.Logger) gin.HandlerFunc {
 // recoverPanics replaces gin.Recovery, which logs the request's URL and headers.
 func recoverPanics(c *gin.Context) {
 	defer func() {
-		recovered := recover()
-		if recovered == nil {
-			return
+		if recovered := recover(); recovered != nil {
+			apierror.Abort(c, fmt.Errorf("panic: %v\n%s", recovered, debug.Stack()))
 		}
-		// A streaming handler panics with this value to make net/http drop the connection.
-		if recovered == any(http.ErrAbortHandler) {
-			panic(recovered)
-		}
-		apierror.Abort(c, fmt.Errorf("panic: %v\n%s", recovered, debug.Stack()))
 	}()
 	c.Next()
 }
