@@ -55,9 +55,20 @@ func (s *Service) RequestSignIn(ctx context.Context, emailInput, clientIP string
 	// A disconnect must not abort the delivery: the mail may arrive anyway, and must then count.
 	ctx = context.WithoutCancel(ctx)
 	if err := s.mailer.Send(ctx, s.buildSignInMessage(email, code, linkToken)); err != nil {
-		return errMailFailed.WithCause(errors.Join(err, s.db.WithContext(ctx).Delete(&signInCode).Error))
+		return errMailFailed.WithCause(errors.Join(err, s.withdrawCode(ctx, signInCode)))
 	}
 	return nil
+}
+
+// withdrawCode deletes a code whose mail failed, so that it counts towards no limit. A code with
+// failed attempts stays: the request limits are what bounds the number of guesses.
+func (s *Service) withdrawCode(ctx context.Context, signInCode model.SignInCode) error {
+	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		if err := lockEmail(tx, signInCode.Email); err != nil {
+			return err
+		}
+		return tx.Delete(&signInCode, "failed_attempt_count = 0").Error
+	})
 }
 
 func (s *Service) insertWithinLimits(ctx context.Context, signInCode model.SignInCode) error {
