@@ -1,0 +1,3 @@
+// Package migrationtest checks that the migrations keep a stored database and its media readable.
+// It has only tests.
+package migrationtest
