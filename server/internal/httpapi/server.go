@@ -42,6 +42,6 @@ type server struct {
 
 // registerRoutes adds the routes of the contract. Only those have a body limit, so add no other.
 func (s *server) registerRoutes(engine *gin.Engine) {
-	engine.Use(s.resolveLink)
+	engine.Use(s.resolveLink, s.limitLinkTransfers())
 	registerContractRoutes(engine, s)
 }
