@@ -13,6 +13,7 @@ import { showToast } from '@/components/common/Toast';
 import fieldLimits from '@/constants/fieldLimits.json';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useDevice } from '@/hooks/useDevice';
+import { useLastFieldScroll } from '@/hooks/useLastFieldScroll';
 import { usePinSheetHeight } from '@/hooks/usePinSheetHeight';
 import { useActions } from '@/hooks/useWorkspace';
 import type { Snag } from '@/types/records';
@@ -35,6 +36,7 @@ export function NewPinSheet({ isVisible, snag, onClose, onNext }: NewPinSheetPro
   const actions = useActions();
   const device = useDevice();
   const height = usePinSheetHeight();
+  const { scrollViewRef, wrapperProps } = useLastFieldScroll();
   const { control, handleSubmit, setValue } = useForm({ defaultValues: { title: '', note: '' } });
   const [title, note] = useWatch({ control, name: ['title', 'note'] });
   const [pickedFields, setPickedFields] = useState<TaskFields>({});
@@ -80,6 +82,7 @@ export function NewPinSheet({ isVisible, snag, onClose, onNext }: NewPinSheetPro
         title="New snag"
         height={height}
         isBackdropClear
+        scrollViewRef={scrollViewRef}
         errorMessage={saving.errorMessage}
         // After a failed save, the way out is to discard the text.
         hasUnsavedText={hasSaveFailed}
@@ -132,14 +135,16 @@ export function NewPinSheet({ isVisible, snag, onClose, onNext }: NewPinSheetPro
             onChange={(changes) => setPickedFields({ ...pickedFields, ...changes })}
           />
         </Section>
-        <FormTextField
-          control={control}
-          name="note"
-          label="Note"
-          placeholder="Optional. Only your team sees it"
-          multiline
-          maxLength={fieldLimits.noteText}
-        />
+        <View {...wrapperProps}>
+          <FormTextField
+            control={control}
+            name="note"
+            label="Note"
+            placeholder="Optional. Only your team sees it"
+            multiline
+            maxLength={fieldLimits.noteText}
+          />
+        </View>
       </Sheet>
       <ConfirmDialog
         isVisible={isVisible && isConfirmingUndo}
