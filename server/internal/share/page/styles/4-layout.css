@@ -18,6 +18,8 @@
 
 .brand-logo {
   flex: none;
+  width: auto;
+  max-width: 96px;
   object-fit: contain;
 }
 
