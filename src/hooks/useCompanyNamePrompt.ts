@@ -3,7 +3,7 @@ import { useCurrentMembership } from './useSession';
 
 const DEFAULT_ORGANISATION_NAME = 'My organisation';
 
-/** Lets an owner name the organisation from a form whose result a client will see. */
+/** Lets an owner name the organisation from a form whose result other people will see. */
 export function useCompanyNamePrompt() {
   const { orgId, orgName, role } = useCurrentMembership();
   const { update } = useOrganisationActions();

@@ -6,6 +6,8 @@ import { FormSheet } from '@/components/common/FormSheet';
 import { OptionRow } from '@/components/common/OptionRow';
 import { Text } from '@/components/common/Text';
 import { showToast } from '@/components/common/Toast';
+import { CompanyNameField } from '@/components/organisation/CompanyNameField';
+import { useCompanyNamePrompt } from '@/hooks/useCompanyNamePrompt';
 import { useTeamActions } from '@/hooks/useTeam';
 import type { Schemas } from '@/types/api';
 
@@ -13,13 +15,16 @@ import { buildRoleOptions } from './roleOptions';
 
 export function InviteSheet(props: { isVisible: boolean; onClose: () => void }) {
   const { invite } = useTeamActions();
+  const companyNamePrompt = useCompanyNamePrompt();
   return (
-    <FormSheet<Schemas['MemberInvitation']>
+    <FormSheet<Schemas['MemberInvitation'] & { companyName: string }>
       title="Invite someone"
       subtitle="For colleagues. Clients and trades get a link."
       submitLabel="Send invitation"
-      defaultValues={{ email: '', role: 'member' }}
-      onSubmit={async (invitation) => {
+      defaultValues={{ email: '', role: 'member', companyName: '' }}
+      onSubmit={async ({ companyName, ...invitation }) => {
+        // The invitation names the organisation, so the name is saved first.
+        await companyNamePrompt.save(companyName);
         await invite(invitation);
         showToast('Invitation sent.');
       }}
@@ -48,6 +53,7 @@ export function InviteSheet(props: { isVisible: boolean; onClose: () => void }) 
               </View>
             )}
           />
+          <CompanyNameField control={control} name="companyName" />
         </>
       )}
     </FormSheet>

@@ -15,7 +15,7 @@ export function CompanyNameField<Values extends FieldValues>(props: CompanyNameF
   return (
     <FormTextField
       label="Your company name (optional)"
-      hint="Clients see this instead of “My organisation”."
+      hint="Others see this instead of “My organisation”."
       maxLength={fieldLimits.organisationName}
       autoCapitalize="words"
       {...props}
