@@ -11,18 +11,25 @@ function getSyncState(status: SyncStatus): SyncState {
   return status.lastSyncedAt === undefined ? 'checking' : 'synced';
 }
 
+interface SyncSummary {
+  state: SyncState;
+  label: string;
+  /** Only the count, if `label` has one. */
+  shortLabel: string;
+}
+
 /** The banner's state and text. "Synced" needs an empty queue and a completed cycle. */
-export function summariseSync(status: SyncStatus): { state: SyncState; label: string } {
+export function summariseSync(status: SyncStatus): SyncSummary {
   const { isOffline, issueCount, pendingCount } = status;
   const state = getSyncState(status);
   const issueText = issueCount > 0 && formatCount(issueCount, 'issue');
-  const pendingText = pendingCount > 0 && `${pendingCount} pending`;
+  const countText = issueText || (pendingCount > 0 && `${pendingCount} pending`);
   const labels: Record<SyncState, string> = {
-    error: joinDetails(isOffline ? 'Offline' : 'Error', issueText || pendingText),
-    offline: joinDetails('Offline', pendingText),
-    pending: joinDetails(pendingText),
+    error: joinDetails(isOffline ? 'Offline' : 'Error', countText),
+    offline: joinDetails('Offline', countText),
+    pending: joinDetails(countText),
     checking: 'Syncing',
     synced: 'Synced',
   };
-  return { state, label: labels[state] };
+  return { state, label: labels[state], shortLabel: countText || labels[state] };
 }

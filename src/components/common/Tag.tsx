@@ -25,7 +25,7 @@ export function Tag({ label, tone = 'neutral', icon }: TagProps) {
         variant="caption"
         weight="medium"
         color={foreground}
-        numberOfLines={1}
+        numberOfLines={2}
         className="shrink"
       >
         {label}

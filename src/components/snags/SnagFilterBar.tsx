@@ -31,7 +31,7 @@ export function SnagFilterBar({ filter, snagsByStatus, onChange }: SnagFilterBar
       <View className="px-page">
         <SearchField
           label="Search snags"
-          placeholder="Search title, flat, trade or S-number"
+          placeholder="Title, flat, trade or S-number"
           value={filter.query}
           onChangeText={(query) => onChange({ query })}
         />

@@ -22,9 +22,10 @@ const APPEARANCES = {
   synced: { icon: CloudCheck, ...TONES.success },
 };
 
-export function SyncBanner() {
+/** `isCompact` suits a row shared with other controls: beside a count, the icon gives the state. */
+export function SyncBanner({ isCompact = false }: { isCompact?: boolean }) {
   const navigation = useNavigation();
-  const { state, label } = summariseSync(useSyncStatus());
+  const { state, label, shortLabel } = summariseSync(useSyncStatus());
   const { icon, background, foreground } = APPEARANCES[state];
   return (
     <Touchable
@@ -39,7 +40,7 @@ export function SyncBanner() {
       >
         <Icon icon={icon} size={16} color={foreground} />
         <Text variant="caption" weight="medium" color={foreground} numberOfLines={1}>
-          {label}
+          {isCompact ? shortLabel : label}
         </Text>
       </View>
     </Touchable>

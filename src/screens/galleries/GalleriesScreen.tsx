@@ -72,7 +72,7 @@ export function GalleriesScreen({ navigation, route }: ProjectsScreenProps<'Gall
               <Text variant="title" role="heading" numberOfLines={1} className="flex-1">
                 Galleries
               </Text>
-              <SyncBanner />
+              <SyncBanner isCompact />
               {canEdit && (
                 <IconButton
                   icon={Plus}
