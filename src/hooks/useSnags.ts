@@ -10,6 +10,7 @@ import { getSignOffStatus, listSignOffs } from '@/store/selectors/summaries';
 import type { RecordRef } from '@/types/records';
 
 import { useView } from './useRecords';
+import { useCurrentOrganisation } from './useWorkspace';
 
 export function useSnag(pinId: string | undefined) {
   return useView((view) => (pinId === undefined ? undefined : getSnag(view, pinId)));
@@ -24,9 +25,10 @@ export function useSnagCounts(scope?: SnagScope) {
   return useView((view) => countSnags(view, scope));
 }
 
-/** The organisation's `commented`, `fixReported` and `assigned` events, unsorted. */
+/** The pin events that are activity for the user, unsorted. */
 export function useActivityEvents() {
-  return useView((view) => listActivityEvents(view));
+  const { userId } = useCurrentOrganisation();
+  return useView((view) => listActivityEvents(view, userId));
 }
 
 /** The sign-offs of a gallery, of a project and its galleries, or all of them, oldest first. */

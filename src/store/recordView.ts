@@ -13,6 +13,7 @@ interface DerivedValue {
 }
 
 function isEqual(first: unknown, second: unknown): boolean {
+  if (first === second) return true;
   if (!Array.isArray(first) || !Array.isArray(second)) return shallow(first, second);
   return first.length === second.length && first.every((item, index) => item === second[index]);
 }
@@ -24,6 +25,7 @@ function isEqual(first: unknown, second: unknown): boolean {
 export class RecordView {
   private readonly recordsById = mapRecordTypes(() => new Map<string, AnyRecord>());
   private readonly idsByParentId = mapRecordTypes(() => new Map<string, string[]>());
+  private readonly sortedListsByParentId = mapRecordTypes(() => new Map<string, AnyRecord[]>());
   private readonly derivedValuesByScopeId = new Map<string, Map<string, DerivedValue>>();
 
   /** Returns undefined if the record or one of its ancestors is deleted or has not arrived. */
@@ -44,6 +46,17 @@ export class RecordView {
     return ids.map((id) => this.recordsById[type].get(id) as Records[Type]);
   }
 
+  /** Caches the result until one of these children changes. A type must always use one `sort`. */
+  getSortedChildren<Type extends RecordType>(
+    type: Type,
+    parentId: string,
+    sort: (records: Records[Type][]) => Records[Type][],
+  ): readonly Records[Type][] {
+    const lists = this.sortedListsByParentId[type];
+    if (!lists.has(parentId)) lists.set(parentId, sort(this.getChildren(type, parentId)));
+    return lists.get(parentId) as Records[Type][];
+  }
+
   /** Returns the nearest record of `type` from `ref` upwards. */
   findAncestor<Type extends RecordType>(type: Type, ref: RecordRef): Records[Type] | undefined {
     if (ref.type === type) return this.get(type, ref.id);
@@ -61,6 +74,8 @@ export class RecordView {
 
     const previousParentId = previousRecord && this.invalidateAncestors(type, previousRecord);
     const parentId = record && this.invalidateAncestors(type, record);
+    if (previousParentId) this.sortedListsByParentId[type].delete(previousParentId);
+    if (parentId) this.sortedListsByParentId[type].delete(parentId);
     if (previousParentId !== parentId) {
       if (previousParentId) removeFromGroup(this.idsByParentId[type], previousParentId, id);
       if (parentId) appendToGroup(this.idsByParentId[type], parentId, id);

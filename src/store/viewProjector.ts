@@ -2,7 +2,7 @@ import { applyOp, predictPinEvent, type OpAuthor } from '@/sync/applyOp';
 import { appendToGroup, removeFromGroup } from '@/sync/collections';
 import type { ConfirmedRecords } from '@/sync/confirmedRecords';
 import type { OpQueue } from '@/sync/opQueue';
-import { findRoots, isRejected, type QueuedOp } from '@/sync/ops';
+import type { QueuedOp } from '@/sync/ops';
 import type { AnyRecord, RecordType } from '@/types/records';
 
 import type { RecordView } from './recordView';
@@ -45,7 +45,7 @@ export class ViewProjector {
   projectOps(changedOps: readonly QueuedOp[]): void {
     const { queue } = this.sources;
     const previousHiddenOpIds = this.hiddenOpIds;
-    this.hiddenOpIds = new Set(findRoots(queue.list(), isRejected).keys());
+    this.hiddenOpIds = queue.findHiddenOpIds();
     const toggledOps = [...previousHiddenOpIds, ...this.hiddenOpIds]
       .filter((opId) => previousHiddenOpIds.has(opId) !== this.hiddenOpIds.has(opId))
       .flatMap((opId) => queue.get(opId) ?? []);

@@ -2,7 +2,8 @@ import pLimit from 'p-limit';
 
 import type { KeyValueStorage } from '@/device/types';
 
-import { findRoots, type OpDraft, type QueuedOp } from './ops';
+import { awaitsUpload, findRoots, isRejected, type OpDraft, type QueuedOp } from './ops';
+import { QueueIndex } from './queueIndex';
 import { SegmentedTable } from './storage/segmentedTable';
 
 interface OpQueueOptions {
@@ -24,12 +25,15 @@ interface QueueChange {
  * it is stored. Each callback runs when its change starts, so it reads current state.
  */
 export class OpQueue {
+  readonly index = new QueueIndex();
   private readonly options: OpQueueOptions;
   private readonly table: SegmentedTable<QueuedOp>;
   private readonly limitWrites = pLimit(1);
   /** In sequence order. */
   private readonly opsById = new Map<string, QueuedOp>();
   private lastSequence = 0;
+  /** Cached until the next change. */
+  private issueRoots: ReadonlyMap<string, QueuedOp> | undefined;
 
   constructor(options: OpQueueOptions) {
     this.options = options;
@@ -52,8 +56,31 @@ export class OpQueue {
   }
 
   /** Maps the id of each op in Sync issues to the failed op under which it is listed. */
-  findIssueRoots(): Map<string, QueuedOp> {
-    return findRoots(this.list(), (op) => op.failure !== undefined);
+  findIssueRoots(): ReadonlyMap<string, QueuedOp> {
+    this.issueRoots ??=
+      this.index.failedOps.size > 0
+        ? findRoots(this.list(), (op) => op.failure !== undefined)
+        : new Map();
+    return this.issueRoots;
+  }
+
+  /** Returns the ids of the rejected ops and of the dependants of rejected creates. */
+  findHiddenOpIds(): Set<string> {
+    return new Set(findRoots(this.listIssueOps(), isRejected).keys());
+  }
+
+  /** Returns the ops that are in Sync issues, in sequence order. */
+  listIssueOps(): QueuedOp[] {
+    return [...this.findIssueRoots().keys()].flatMap((opId) => this.get(opId) ?? []);
+  }
+
+  getCounts() {
+    const issueOps = this.listIssueOps();
+    return {
+      pendingCount: this.opsById.size - issueOps.length,
+      uploadCount: this.index.opsAwaitingUpload.size - issueOps.filter(awaitsUpload).length,
+      issueCount: new Set(this.findIssueRoots().values()).size,
+    };
   }
 
   /** Returns the ops that are neither failed nor dependants of a failed create. */
@@ -123,11 +150,18 @@ export class OpQueue {
 
   private publish({ savedOps = [], removedOps = [] }: QueueChange): void {
     for (const op of savedOps) {
+      const previousOp = this.get(op.id);
+      if (previousOp) this.index.remove(previousOp);
       // Deleting first moves an op with a new sequence number to the end of the map.
-      if (this.get(op.id)?.sequence !== op.sequence) this.opsById.delete(op.id);
+      if (previousOp?.sequence !== op.sequence) this.opsById.delete(op.id);
       this.opsById.set(op.id, op);
+      this.index.add(op);
     }
-    removedOps.forEach((op) => this.opsById.delete(op.id));
+    for (const op of removedOps) {
+      this.index.remove(this.get(op.id) ?? op);
+      this.opsById.delete(op.id);
+    }
+    this.issueRoots = undefined;
     this.options.onChange([...savedOps, ...removedOps]);
   }
 }

@@ -9,6 +9,7 @@ export interface OpPayload {
   updatedAt?: string;
   blobKey?: string;
   fileName?: string;
+  photoId?: string;
 }
 
 export interface QueuedFile {
@@ -80,6 +81,12 @@ export function toSyncOp({ id, entity, entityId, action, payload }: QueuedOp): S
     : { id, entity, entityId, op: 'upsert', payload };
 }
 
+function findNeededRoot(op: QueuedOp, rootsByRecordId: ReadonlyMap<unknown, QueuedOp>) {
+  let root = rootsByRecordId.get(op.entityId);
+  for (const field of REFERENCE_FIELDS) root ??= rootsByRecordId.get(op.payload[field]);
+  return root;
+}
+
 /**
  * Maps the id of each op that satisfies `isRoot`, and of each op that needs a record created by
  * one of those, to the earliest root it needs. `ops` must be in sequence order.
@@ -89,12 +96,10 @@ export function findRoots(
   isRoot: (op: QueuedOp) => boolean,
 ): Map<string, QueuedOp> {
   const rootsByOpId = new Map<string, QueuedOp>();
-  if (!ops.some(isRoot)) return rootsByOpId;
-
   const rootsByRecordId = new Map<unknown, QueuedOp>();
   for (const op of ops) {
-    const neededIds = [op.entityId, ...REFERENCE_FIELDS.map((field) => op.payload[field])];
-    const inheritedRoot = neededIds.map((id) => rootsByRecordId.get(id)).find(Boolean);
+    const inheritedRoot =
+      rootsByRecordId.size > 0 ? findNeededRoot(op, rootsByRecordId) : undefined;
     const root = inheritedRoot ?? (isRoot(op) ? op : undefined);
     if (!root) continue;
     rootsByOpId.set(op.id, root);

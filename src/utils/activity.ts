@@ -21,12 +21,16 @@ interface ActivitySources {
   signOffs: readonly SignOff[];
 }
 
-function isEventFor(userId: string, { type, assigneeUserId, actorUserId }: PinEvent): boolean {
+/** True for a link comment, a fix report, and an assignment to `userId` by someone else. */
+export function isActivityFor(
+  userId: string,
+  { type, assigneeUserId, actorUserId }: PinEvent,
+): boolean {
   if (type === 'assigned') return assigneeUserId === userId && actorUserId !== userId;
   return type === 'commented' || type === 'fixReported';
 }
 
-/** Returns link comments, fix reports, others' assignments to the user and sign-offs, newest first. */
+/** Merges the sources, newest first. */
 export function listActivity(
   { events, comments, signOffs }: ActivitySources,
   userId: string,
@@ -38,9 +42,7 @@ export function listActivity(
     isOwn: false,
   });
   const items: ActivityItem[] = [
-    ...events
-      .filter((event) => isEventFor(userId, event))
-      .map((record) => ({ kind: 'pinEvent' as const, record, ...describeArrival(record) })),
+    ...events.map((record) => ({ kind: 'pinEvent' as const, record, ...describeArrival(record) })),
     ...comments.map((record) => ({
       kind: 'galleryComment' as const,
       record,

@@ -1,15 +1,9 @@
-import { useMemo } from 'react';
 import { View } from 'react-native';
 
 import { Chip } from '@/components/common/Chip';
-import { useNewestSnags } from '@/hooks/useNewestSnags';
+import { useTitleSuggestions } from '@/hooks/useTitleSuggestions';
 import { joinDetails } from '@/utils/format';
-import {
-  findMatches,
-  isSameChoice,
-  listTitleSuggestions,
-  type TitleSuggestion,
-} from '@/utils/snagSuggestions';
+import { findMatches, isSameChoice, type TitleSuggestion } from '@/utils/snagSuggestions';
 
 const SUGGESTION_COUNT = 5;
 
@@ -20,8 +14,7 @@ interface TitleSuggestionsProps {
 }
 
 export function TitleSuggestions({ title, onSelect }: TitleSuggestionsProps) {
-  const snags = useNewestSnags(true);
-  const suggestions = useMemo(() => listTitleSuggestions(snags), [snags]);
+  const suggestions = useTitleSuggestions();
   const findTitles = (query: string) =>
     findMatches(suggestions, (suggestion) => suggestion.title, query, SUGGESTION_COUNT);
   // Picking one of the recent titles keeps the others in place, so a mis-tap is easy to correct.

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import X from 'lucide-react-native/icons/x';
 import { useCallback, useRef, useState, type ReactNode } from 'react';
@@ -47,10 +47,11 @@ export function SnagsScreen({ navigation, route }: TabScreenProps<'Snags'>) {
 
 function SnagList({ project, switcher }: { project: Project | undefined; switcher: ReactNode }) {
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const today = useToday();
   const { canEdit } = usePermissions(project && { type: 'project', id: project.id });
   const [filter, setFilter] = useState(DEFAULT_SNAG_FILTER);
-  const { unfilteredSnags, snagsByStatus } = useSnagList(project?.id, filter, today);
+  const { unfilteredSnags, snagsByStatus } = useSnagList(project?.id, filter, today, isFocused);
   const snags = snagsByStatus[filter.status];
   const { selectedIds, selectedItems, ...selection } = useSelection(snags, canEdit);
   useAndroidBack(selectedIds !== undefined, selection.stop);

@@ -19,9 +19,8 @@ export function createPinActions(writer: OpWriter) {
 
   /** Counts queued creates, because a pin that was deleted offline still uses its number. */
   function getProvisionalNumber(photoId: string): number {
-    const queuedNumbers = store.queue
-      .list()
-      .filter((op) => op.payload.photoId === photoId)
+    const queuedNumbers = store.queue.index
+      .listPhotoOps(photoId)
       .map((op) => op.provisional?.number ?? 0);
     const numbers = view.getChildren('pin', photoId).map((pin) => pin.number);
     const lastPinNumber = view.get('photo', photoId)?.lastPinNumber ?? 0;

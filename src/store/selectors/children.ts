@@ -61,7 +61,7 @@ export function listChildren<Type extends RecordType>(
   type: Type,
   parentId = ROOT_ID,
 ): readonly Records[Type][] {
-  return view.derive(parentId, type, () => SORTERS[type](view.getChildren(type, parentId)));
+  return view.getSortedChildren(type, parentId, SORTERS[type]);
 }
 
 /** Returns the links of a project, or of every project, except those of deleted galleries. */

@@ -41,7 +41,9 @@ describe('snag state', () => {
     const { view } = await createSiteWithReportedFix();
 
     expect(countSnags(view, undefined)).toEqual({ open: 0, readyToCheck: 1, resolved: 0 });
-    expect(listActivityEvents(view)).toMatchObject([{ type: 'fixReported', clientName: 'Dan' }]);
+    expect(listActivityEvents(view, 'user')).toMatchObject([
+      { type: 'fixReported', clientName: 'Dan' },
+    ]);
   });
 
   it('stays ready to check when the snag is reassigned', async () => {

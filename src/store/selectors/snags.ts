@@ -9,6 +9,7 @@ import type {
   Snag,
   SnagCounts,
 } from '@/types/records';
+import { isActivityFor } from '@/utils/activity';
 import { addCounts, countStates, getSnagState, NO_SNAGS } from '@/utils/snagState';
 
 import { ROOT_ID, type RecordView } from '../recordView';
@@ -18,10 +19,9 @@ import { listChildren } from './children';
 export type SnagScope = RecordRef<'project' | 'gallery' | 'photo'> | undefined;
 
 const NO_ITEMS: readonly never[] = [];
-const ACTIVITY_EVENT_TYPES: readonly PinEvent['type'][] = ['commented', 'fixReported', 'assigned'];
 
 /** Returns the projects of the organisation, the galleries of a project or a gallery's photos. */
-function listChildScopes(view: RecordView, scope: SnagScope): NonNullable<SnagScope>[] {
+export function listChildScopes(view: RecordView, scope: SnagScope): NonNullable<SnagScope>[] {
   const type = !scope ? 'project' : scope.type === 'project' ? 'gallery' : 'photo';
   return listChildren(view, type, scope?.id).map(({ id }) => ({ type, id }));
 }
@@ -73,16 +73,34 @@ export function listSnags(view: RecordView, scope: SnagScope): readonly Snag[] {
   );
 }
 
-/** Returns the comments, fix reports and assignments of `scope`, in no particular order. */
-export function listActivityEvents(view: RecordView, scope?: SnagScope): readonly PinEvent[] {
-  return view.derive(scope?.id ?? ROOT_ID, 'activityEvents', () =>
-    scope?.type === 'photo'
-      ? view
-          .getChildren('pin', scope.id)
-          .flatMap((pin) => view.getChildren('pinEvent', pin.id))
-          .filter(({ type }) => ACTIVITY_EVENT_TYPES.includes(type))
-      : concatenate(listChildScopes(view, scope).map((child) => listActivityEvents(view, child))),
-  );
+/** Returns the pin events of `scope` that are activity for `userId`, in no particular order. */
+export function listActivityEvents(
+  view: RecordView,
+  userId: string,
+  scope?: SnagScope,
+): readonly PinEvent[] {
+  const scopeId = scope?.id ?? ROOT_ID;
+  return view.derive(scopeId, `activityEvents/${userId}`, () => {
+    if (scope?.type === 'photo') {
+      return view
+        .getChildren('pin', scope.id)
+        .flatMap((pin) => view.getChildren('pinEvent', pin.id))
+        .filter((event) => isActivityFor(userId, event));
+    }
+    const lists = listChildScopes(view, scope)
+      .map((child) => listActivityEvents(view, userId, child))
+      .filter((events) => events.length > 0);
+    return concatenateOnce(view.intern(scopeId, `activityEventLists/${userId}`, lists));
+  });
+}
+
+const concatenationsByLists = new WeakMap<object, readonly PinEvent[]>();
+
+/** Most edits change no event, and then cost a comparison per child instead of one per event. */
+function concatenateOnce(lists: (readonly PinEvent[])[]): readonly PinEvent[] {
+  const events = concatenationsByLists.get(lists) ?? concatenate(lists);
+  concatenationsByLists.set(lists, events);
+  return events;
 }
 
 /** `concat` copies whole arrays natively, where `flat` visits each item. */

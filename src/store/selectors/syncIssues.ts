@@ -1,6 +1,6 @@
 import { appendToGroup } from '@/sync/collections';
 import type { OpQueue } from '@/sync/opQueue';
-import { awaitsUpload, isCreateOf, isRejected, type Entity, type QueuedOp } from '@/sync/ops';
+import { isCreateOf, isRejected, type Entity, type QueuedOp } from '@/sync/ops';
 import type { FailureReason, SyncIssue, UnsentChange } from '@/types/sync';
 
 const ENTITY_NAMES: Record<Entity, string> = {
@@ -95,11 +95,11 @@ export function listSyncIssues(
 }
 
 export function countQueuedOps(queues: readonly OpQueue[]) {
-  const pendingOps = queues.flatMap((queue) => queue.listPending());
-  const issueRoots = queues.flatMap((queue) => [...queue.findIssueRoots().values()]);
-  return {
-    pendingCount: pendingOps.length,
-    uploadCount: pendingOps.filter(awaitsUpload).length,
-    issueCount: new Set(issueRoots).size,
-  };
+  const totals = { pendingCount: 0, uploadCount: 0, issueCount: 0 };
+  for (const counts of queues.map((queue) => queue.getCounts())) {
+    totals.pendingCount += counts.pendingCount;
+    totals.uploadCount += counts.uploadCount;
+    totals.issueCount += counts.issueCount;
+  }
+  return totals;
 }
