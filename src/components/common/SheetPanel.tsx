@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import { useState, type ReactNode, type Ref } from 'react';
+import { useRef, useState, type ReactNode, type RefObject } from 'react';
 import { ScrollView, View, type DimensionValue } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { colors, radii } from '@/constants/theme';
+import { useFocusedFieldScroll } from '@/hooks/useFocusedFieldScroll';
 
 import { Divider } from './Divider';
 import { IconButton } from './IconButton';
@@ -34,7 +35,7 @@ export interface SheetPanelProps {
   height?: DimensionValue;
   /** Turn off when `children` is a list that scrolls by itself; the body then has no padding. */
   isScrollable?: boolean;
-  scrollViewRef?: Ref<ScrollView>;
+  scrollViewRef?: RefObject<ScrollView | null>;
   onClose: () => void;
   children?: ReactNode;
 }
@@ -55,6 +56,9 @@ export function SheetPanel({
   const [bodyHeight, setBodyHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
   const isBodyClipped = contentHeight > Math.ceil(bodyHeight) + 1;
+  const ownScrollViewRef = useRef<ScrollView>(null);
+  const bodyRef = scrollViewRef ?? ownScrollViewRef;
+  const { contentRef, onScroll } = useFocusedFieldScroll(bodyRef, bodyHeight);
   const insets = useSafeAreaInsets();
   const dragOffset = useSharedValue(0);
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
@@ -92,13 +96,16 @@ export function SheetPanel({
       </GestureDetector>
       {isScrollable ? (
         <ScrollView
-          ref={scrollViewRef}
+          ref={bodyRef}
+          onScroll={onScroll}
+          scrollEventThrottle={16}
           onLayout={({ nativeEvent }) => setBodyHeight(nativeEvent.layout.height)}
           onContentSizeChange={(_width, nextHeight) => setContentHeight(nextHeight)}
           keyboardShouldPersistTaps="handled"
-          contentContainerClassName="gap-4 px-page pb-2"
         >
-          {children}
+          <View ref={contentRef} collapsable={false} className="gap-4 px-page pb-2">
+            {children}
+          </View>
         </ScrollView>
       ) : (
         <View className="shrink grow">{children}</View>
