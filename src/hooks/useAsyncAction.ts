@@ -1,10 +1,10 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { showToast } from '@/components/common/Toast';
 import { describeError } from '@/utils/describeError';
 
 interface AsyncActionOptions {
-  /** With `inline`, the caller renders `errorMessage`. */
+  /** With `inline`, the caller renders `errorMessage` for as long as it is mounted. */
   errorDisplay?: 'toast' | 'inline';
 }
 
@@ -21,6 +21,13 @@ export function useAsyncAction<Arguments extends unknown[]>(
   const [isRunning, setIsRunning] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string>();
 
+  // A sheet can close while its action runs, and the failure must still be seen.
+  const canShowInline = useRef(false);
+  useEffect(() => {
+    canShowInline.current = errorDisplay === 'inline';
+    return () => void (canShowInline.current = false);
+  }, [errorDisplay]);
+
   async function run(...args: Arguments) {
     if (isLocked.current) return false;
     isLocked.current = true;
@@ -30,8 +37,8 @@ export function useAsyncAction<Arguments extends unknown[]>(
       await action(...args);
       return true;
     } catch (error) {
-      if (errorDisplay === 'toast') showToast(describeError(error), { type: 'error' });
-      else setErrorMessage(describeError(error));
+      if (canShowInline.current) setErrorMessage(describeError(error));
+      else showToast(describeError(error), { type: 'error' });
       return false;
     } finally {
       isLocked.current = false;

@@ -10,6 +10,7 @@ import { fillIn, press } from '../../../test/native/interactions';
 import { Button } from './Button';
 import { OverlayHost } from './OverlayHost';
 import { TextPromptSheet } from './TextPromptSheet';
+import { ToastHost } from './Toast';
 
 function RenameScreen({ onSubmit }: { onSubmit: (text: string) => unknown }) {
   const [isVisible, setIsVisible] = useState(false);
@@ -40,6 +41,7 @@ async function openForm(save: () => unknown = () => undefined) {
           <RenameScreen onSubmit={(text) => submittedTexts.push(text) && save()} />
         </OverlayHost>
       </NavigationContainer>
+      <ToastHost />
     </GestureHandlerRootView>,
   );
   await press('Rename');
@@ -98,6 +100,17 @@ describe('a form sheet', () => {
 
     expect(screen.getByRole('alert')).toHaveTextContent('No space left.');
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Flat 2');
+  });
+
+  it('shows a save that fails after the sheet was closed', async () => {
+    let rejectSave: (error: Error) => void = () => undefined;
+    await openForm(() => new Promise((_resolve, reject) => (rejectSave = reject)));
+    await press('Save');
+    await press('Close');
+
+    await act(async () => rejectSave(new UserFacingError('No signal.')));
+
+    expect(screen.getByText('No signal.')).toBeOnTheScreen();
   });
 
   it('keeps typed text when the user declines to discard it', async () => {

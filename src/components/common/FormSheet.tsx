@@ -39,7 +39,7 @@ export function FormSheet<Values extends FieldValues>({
       await onSubmit(values);
       onClose();
     }),
-    { errorDisplay: 'inline' },
+    { errorDisplay: isVisible ? 'inline' : 'toast' },
   );
   const submit = () => void submission.run();
 

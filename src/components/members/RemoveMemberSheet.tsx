@@ -29,7 +29,7 @@ export function RemoveMemberSheet({ isVisible, member, name, onClose }: RemoveMe
       await remove(member, revokesLinks ? links : []);
       onClose();
     },
-    { errorDisplay: 'inline' },
+    { errorDisplay: isVisible ? 'inline' : 'toast' },
   );
 
   return (
