@@ -25,7 +25,8 @@ export function useAccountActions() {
   return {
     async updateProfile(changes: Schemas['UserUpdate']) {
       const user = await updateMe(client, changes);
-      session.updateAccount(() => ({ user }));
+      // Another user may have signed in while the request ran.
+      session.updateAccount((account) => (account.user.id === user.id ? { user } : {}));
     },
 
     dismissNamePrompt: () => session.updateAccount(() => ({ needsDisplayName: false })),

@@ -102,6 +102,20 @@ describe('signing in with the mailed link', () => {
     expect(await screen.findByRole('heading', { name: 'Projects' })).toBeOnTheScreen();
   });
 
+  it('ignores the used link when the system relaunches the app with it', async () => {
+    const fixture = createFixture();
+    const { server } = fixture;
+    const initialUrl = requestLink(fixture, 'maya@example.com');
+    const device = createFakeDevice({ adapter: server.adapter, initialUrl });
+    const firstLaunch = await launchApp({ server, device });
+    await screen.findByRole('heading', { name: 'Projects' });
+    firstLaunch.quit();
+
+    await (await launchApp({ server, device })).sync();
+
+    expect(screen.queryByText('Switch account?')).toBeNull();
+  });
+
   it('says when the link cannot be used', async () => {
     const { device } = await launchSignedOut();
 
