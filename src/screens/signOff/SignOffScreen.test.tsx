@@ -111,6 +111,20 @@ describe('Sign-off', () => {
     expect(await screen.findByText('Discard this sign-off?')).toBeOnTheScreen();
   });
 
+  it('shows no form while the first download is incomplete', async () => {
+    const { services, owner, setOnline } = await openSignOff();
+    await setOnline(false);
+    const store = services.getWorkspace()?.getOrganisation(owner.orgId).store;
+
+    await act(async () => {
+      await store?.records.storeCursor({ role: 'owner', isComplete: false });
+      store?.finishPull();
+    });
+
+    expect(screen.getByText('Some snags are still downloading')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /^Accept/ })).toBeNull();
+  });
+
   it('shows a viewer no form', async () => {
     await openSignOff(createFixture({ role: 'viewer' }));
 

@@ -1,3 +1,4 @@
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import Lock from 'lucide-react-native/icons/lock';
 
 import { DeletedScreen } from '@/components/common/DeletedScreen';
@@ -7,15 +8,36 @@ import { Screen } from '@/components/common/Screen';
 import { ScreenScrollView } from '@/components/common/ScreenScrollView';
 import { SignOffForm } from '@/components/signOff/SignOffForm';
 import { usePermissions } from '@/hooks/usePermissions';
-import { useRecord } from '@/hooks/useRecords';
+import { useLoadState, useRecord } from '@/hooks/useRecords';
 import type { RootScreenProps } from '@/navigation/types';
 import { getScopeRef } from '@/store/actions/handoverActions';
+import type { Permissions } from '@/utils/permissions';
+
+/** Before the first pull completes, a signature would accept a list that lacks snags. */
+function getRestriction({ canEdit, isArchived }: Permissions, hasPulled: boolean) {
+  if (isArchived) {
+    return { icon: Lock, title: 'This project is archived', message: 'An owner can unarchive it.' };
+  }
+  if (!canEdit) {
+    return {
+      icon: Lock,
+      title: "Viewers can't take a sign-off",
+      message: 'Ask an owner or a member.',
+    };
+  }
+  if (hasPulled) return undefined;
+  return {
+    icon: CloudDownload,
+    title: 'Some snags are still downloading',
+    message: 'The sign-off opens once the whole list is on this phone. This needs signal.',
+  };
+}
 
 export function SignOffScreen({ route: { params } }: RootScreenProps<'SignOff'>) {
   const scope = getScopeRef(params);
   const record = useRecord(scope.type, scope.id);
   const project = useRecord('project', params.projectId);
-  const { canEdit, isArchived } = usePermissions(scope);
+  const restriction = getRestriction(usePermissions(scope), useLoadState().hasPulled);
 
   if (!record) {
     return (
@@ -29,17 +51,12 @@ export function SignOffScreen({ route: { params } }: RootScreenProps<'SignOff'>)
         title={`Sign off ${record.name}`}
         subtitle={scope.type === 'gallery' ? project?.name : 'The whole project'}
       />
-      {canEdit ? (
-        <SignOffForm scope={params} scopeName={record.name} />
-      ) : (
+      {restriction ? (
         <ScreenScrollView>
-          <EmptyState
-            icon={Lock}
-            pin="none"
-            title={isArchived ? 'This project is archived' : "Viewers can't take a sign-off"}
-            message={isArchived ? 'An owner can unarchive it.' : 'Ask an owner or a member.'}
-          />
+          <EmptyState pin="none" {...restriction} />
         </ScreenScrollView>
+      ) : (
+        <SignOffForm scope={params} scopeName={record.name} />
       )}
     </Screen>
   );
