@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { createSyncedSite, type SyncedSite } from '../../test/builders/syncedSite';
 import { dropRequest, interceptRoute } from '../../test/builders/testPhone';
 import { usePermissions } from './usePermissions';
-import { useChildren, useMembers, useNotes, useRecord } from './useRecords';
+import { useChildren, useLazyChildren, useMembers, useRecord } from './useRecords';
 import { useSnag, useSnagCounts } from './useSnags';
 import { useUploadStatus } from './useSync';
 import { WorkspaceProvider } from './useWorkspace';
@@ -57,7 +57,7 @@ describe('record hooks', () => {
     await site.phone.sync();
     await site.phone.restart();
 
-    const noteLists = recordRenders(site, () => useNotes(site.pin.id));
+    const noteLists = recordRenders(site, () => useLazyChildren('pinNote', site.pin.id).records);
 
     await waitFor(() => expect(noteLists).toMatchObject([undefined, [{ text: 'Stored' }]]));
   });

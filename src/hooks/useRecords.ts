@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -50,25 +50,28 @@ export function useChildren<Type extends Exclude<RecordType, LazyRecordType>>(
   return useView((view) => listChildren(view, type, parentId));
 }
 
-function useLazyChildren<Type extends LazyRecordType>(type: Type, parentId: string) {
+/** A pin's notes or a photo's strokes, which are read from storage on first use. */
+export function useLazyChildren<Type extends LazyRecordType>(type: Type, parentId: string) {
   const { store } = useCurrentOrganisation();
-  useEffect(() => {
-    // After a failed read the list stays undefined until the next mount reads again.
-    store.loadChildren(type, parentId).catch(() => undefined);
+  const [failedParentId, setFailedParentId] = useState<string>();
+  const load = useCallback(() => {
+    store.loadChildren(type, parentId).catch(() => setFailedParentId(parentId));
   }, [store, type, parentId]);
-  return useView((view) =>
+  useEffect(load, [load]);
+  const retry = useCallback(() => {
+    setFailedParentId(undefined);
+    load();
+  }, [load]);
+  const records = useView((view) =>
     store.hasLoadedChildren(parentId) ? listChildren(view, type, parentId) : undefined,
   );
-}
 
-/** Oldest first. Undefined while they are read from storage. */
-export function useNotes(pinId: string) {
-  return useLazyChildren('pinNote', pinId);
-}
-
-/** Oldest first. Undefined while they are read from storage. */
-export function useStrokes(photoId: string) {
-  return useLazyChildren('stroke', photoId);
+  return {
+    /** Oldest first. Undefined until they are read. */
+    records,
+    hasFailed: !records && failedParentId === parentId,
+    retry,
+  };
 }
 
 /** Active and archived projects. Cached summaries are available before `isLoaded`. */
@@ -85,13 +88,6 @@ export function useCoverPhoto(galleryId: string) {
 /** Members and invitations. */
 export function useMembers() {
   return useView((view) => listChildren(view, 'member'));
-}
-
-/** Returns undefined for a user who has left the organisation. */
-export function useMember(userId: string | undefined) {
-  return useView((view) =>
-    userId ? listChildren(view, 'member').find((member) => member.userId === userId) : undefined,
-  );
 }
 
 /** The links of a project and of its galleries, or of all projects, oldest first. */

@@ -1,9 +1,11 @@
 import { useRef } from 'react';
 import { View } from 'react-native';
 
+import { Button } from '@/components/common/Button';
+import { Notice } from '@/components/common/Notice';
 import { Skeleton } from '@/components/common/Skeleton';
 import { Text } from '@/components/common/Text';
-import { useNotes } from '@/hooks/useRecords';
+import { useLazyChildren } from '@/hooks/useRecords';
 import type { Permissions } from '@/utils/permissions';
 
 import { NoteRow } from './NoteRow';
@@ -16,8 +18,16 @@ interface NoteThreadProps {
 }
 
 export function NoteThread({ pinId, permissions, onGrow }: NoteThreadProps) {
-  const notes = useNotes(pinId);
+  const { records: notes, hasFailed, retry } = useLazyChildren('pinNote', pinId);
   const shownCount = useRef(Infinity);
+  if (hasFailed) {
+    return (
+      <View className="gap-2">
+        <Notice tone="danger" message="The notes saved on this phone couldn't be read." />
+        <Button label="Retry" variant="secondary" size="medium" onPress={retry} />
+      </View>
+    );
+  }
   if (!notes) return <Skeleton className="h-11 rounded-input" />;
 
   function reportGrowth(noteCount: number) {

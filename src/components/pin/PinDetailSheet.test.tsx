@@ -44,6 +44,22 @@ describe('notes', () => {
     expect(screen.getByLabelText('Add a note')).toHaveDisplayValue('');
   });
 
+  it('shows the notes on Retry after a failed storage read', async () => {
+    const seeded = seedPin();
+    const { device, seed, photo, pin } = seeded;
+    seed.createPinNote(pin.id, { text: 'Hinge is bent' });
+    (await renderApp(seeded)).quit();
+    const { navigate } = await renderApp(seeded);
+    const multiGet = jest.spyOn(device.storage, 'multiGet').mockRejectedValue(new Error('I/O'));
+    await navigate('PhotoViewer', { photoId: photo.id, pinId: pin.id });
+    await screen.findByText("The notes saved on this phone couldn't be read.");
+    multiGet.mockRestore();
+
+    await press('Retry');
+
+    expect(await screen.findByText('Hinge is bent')).toBeOnTheScreen();
+  });
+
   it('takes a shared note off links', async () => {
     const seeded = seedPin();
     seeded.seed.createPinNote(seeded.pin.id, { isShared: true });

@@ -7,7 +7,7 @@ import { Button } from '@/components/common/Button';
 import { ConfirmDialog } from '@/components/common/ConfirmDialog';
 import { Touchable } from '@/components/common/Touchable';
 import { strokeColors } from '@/constants/theme';
-import { useStrokes } from '@/hooks/useRecords';
+import { useLazyChildren } from '@/hooks/useRecords';
 import { useCurrentOrganisation } from '@/hooks/useWorkspace';
 import { STROKE_WIDTHS } from '@/utils/strokes';
 
@@ -35,7 +35,8 @@ interface DrawToolsProps {
 
 export function DrawTools({ photoId, pen, onPenChange, onUndo, onClear }: DrawToolsProps) {
   const { userId } = useCurrentOrganisation();
-  const hasOwnStrokes = useStrokes(photoId)?.some(({ authorUserId }) => authorUserId === userId);
+  const strokes = useLazyChildren('stroke', photoId).records;
+  const hasOwnStrokes = strokes?.some(({ authorUserId }) => authorUserId === userId);
   const [isConfirmingClear, setIsConfirmingClear] = useState(false);
 
   return (

@@ -1,9 +1,10 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
 import { PhotoImage } from '@/components/common/PhotoImage';
-import { useStrokes } from '@/hooks/useRecords';
+import { showToast } from '@/components/common/Toast';
+import { useLazyChildren } from '@/hooks/useRecords';
 import { useSnags } from '@/hooks/useSnags';
 import type { Photo } from '@/types/records';
 import { fitImage, type PinPosition, type Rect, type Zoom } from '@/utils/pinGeometry';
@@ -30,9 +31,15 @@ interface PhotoPageProps {
 export function PhotoPage(props: PhotoPageProps) {
   const { photo, index, isActive, frame, pagePosition, zoom, selectedPinId } = props;
   const snags = useSnags({ type: 'photo', id: photo.id });
-  const strokes = useStrokes(photo.id) ?? [];
+  const { records: strokes = [], hasFailed, retry } = useLazyChildren('stroke', photo.id);
   const { width, height } = photo;
   const layout = useMemo(() => fitImage({ width, height }, frame), [width, height, frame]);
+
+  useEffect(() => {
+    if (!isActive || !hasFailed) return;
+    const action = { label: 'Retry', onPress: retry };
+    showToast("The drawings on this photo couldn't be read.", { type: 'error', action });
+  }, [isActive, hasFailed, retry]);
 
   const pageStyle = useAnimatedStyle(() => {
     // Pages share one zoom, so a magnified neighbour must stay further away.
