@@ -46,6 +46,8 @@ export function useDrawGesture({ layout, zoom, onStroke }: DrawGestureOptions) {
       if (numberOfTouches > 1) discardStroke();
     })
     .onUpdate((point) => {
+      // When two fingers land together, iOS calls `onBegin` after `onTouchesDown`.
+      if (point.numberOfPointers > 1) discardStroke();
       const fraction = toImageFraction(point, layout, zoom.get());
       const points = draftPoints.get();
       if (isStrokeActive.get() && (points.length > 0 || isInsideImage(fraction))) {

@@ -18,6 +18,7 @@ const DEFAULT_CHOICES = { trade: DEFAULT_TRADES, room: DEFAULT_ROOMS };
 /** The contract of every picker. A pick calls `onClose`, then `onSelect`; null clears the value. */
 export interface PickerSheetProps {
   isVisible: boolean;
+  /** Empty for a selection whose values differ: nothing is marked, and it can still be cleared. */
   value?: string;
   /** Labels the button that clears `value`. */
   clearLabel?: string;

@@ -58,7 +58,7 @@ export function DatePickerSheet(props: DatePickerSheetProps) {
     >
       {isCalendarOpen ? (
         <DatePicker
-          value={value ?? toIsoDate(today)}
+          value={value || toIsoDate(today)}
           minimumDate={minimumDate}
           onChange={select}
           onCancel={() => setIsCalendarOpen(false)}

@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { Text } from 'react-native';
 
 import type { UpdateFields } from '../../../test/builders/ops';
 import { fillIn, press } from '../../../test/native/interactions';
@@ -95,6 +96,21 @@ describe('Snags', () => {
 
     const statuses = server.listRecords(owner.orgId, 'pins').map(({ status }) => status);
     expect(statuses).toEqual(['open', 'resolved', 'resolved']);
+  });
+});
+
+describe('a bulk due date', () => {
+  it('opens the calendar on a valid date when a selected snag has one', async () => {
+    const fixture = createFixture();
+    fixture.device.pickers.DatePicker = ({ value }) => <Text>Calendar on {value}</Text>;
+    await openSnags(fixture);
+    await press('Select snags');
+    await press('Select all');
+
+    await press('Due date');
+    await press('Choose a date');
+
+    expect(screen.getByText(/^Calendar on \d{4}-\d\d-\d\d$/)).toBeOnTheScreen();
   });
 });
 

@@ -173,6 +173,18 @@ describe('drawing', () => {
     expect(await listSynced('strokes')).toMatchObject([{ colour: '#0A84FF', width: 14, points }]);
   });
 
+  it('stores nothing for two fingers that land together', async () => {
+    const { listSynced } = await openViewer();
+    await press('Draw', 'tab');
+
+    await performGesture(
+      'photo-draw',
+      LINE.map((point) => ({ ...point, numberOfPointers: 2 })),
+    );
+
+    expect(await listSynced('strokes')).toEqual([]);
+  });
+
   it("clears the user's strokes and keeps a colleague's", async () => {
     const seeded = seedPhoto('member');
     const { id } = seeded.seed.createStroke(seeded.photo.id);
