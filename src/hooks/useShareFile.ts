@@ -19,10 +19,10 @@ export interface SharedFile {
  * can also preview or save it. It rejects on failure, so run it through `useAsyncAction`.
  */
 export function useShareFile() {
-  const { sharing } = useDevice();
+  const { files, sharing } = useDevice();
   const { mediaCache } = useWorkspace();
-  /** Defined during a download. `fraction` is undefined if the total size is unknown. */
-  const [progress, setProgress] = useState<{ receivedBytes: number; fraction?: number }>();
+  /** Defined during a download. */
+  const [receivedBytes, setReceivedBytes] = useState<number>();
   const isMounted = useRef(false);
 
   useEffect(() => {
@@ -30,11 +30,8 @@ export function useShareFile() {
     return () => void (isMounted.current = false);
   }, []);
 
-  const onProgress: DownloadOptions['onProgress'] = ({ transferredBytes, totalBytes }) =>
-    setProgress({
-      receivedBytes: transferredBytes,
-      fraction: totalBytes > 0 ? transferredBytes / totalBytes : undefined,
-    });
+  const onProgress: DownloadOptions['onProgress'] = ({ transferredBytes }) =>
+    setReceivedBytes(transferredBytes);
 
   async function loadFile({ localPath, blobKey, route }: SharedFile): Promise<string> {
     if (localPath) return localPath;
@@ -44,12 +41,17 @@ export function useShareFile() {
   }
 
   async function shareFile(file: SharedFile): Promise<void> {
-    setProgress({ receivedBytes: 0 });
-    const path = await loadFile(file).finally(() => setProgress(undefined));
-    // A user who has left the screen no longer expects the share sheet.
-    if (!isMounted.current) return;
-    await sharing.shareFile({ path, fileName: file.fileName, mimeType: file.mimeType });
+    setReceivedBytes(0);
+    const path = await loadFile(file).finally(() => setReceivedBytes(undefined));
+    try {
+      // A user who has left the screen no longer expects the share sheet.
+      if (!isMounted.current) return;
+      await sharing.shareFile({ path, fileName: file.fileName, mimeType: file.mimeType });
+    } finally {
+      // An export can take gigabytes, and the media cache neither counts nor evicts it.
+      if (file.route) await files.delete(path);
+    }
   }
 
-  return { shareFile, progress };
+  return { shareFile, receivedBytes };
 }

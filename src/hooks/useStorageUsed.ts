@@ -1,4 +1,5 @@
-import { useQuery } from '@tanstack/react-query';
+import { useIsFocused } from '@react-navigation/native';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 
 import { useDevice } from './useDevice';
@@ -16,7 +17,9 @@ export function useStorageUsed(): number {
       const queuedFiles = await files.list(`queue/${userId}`);
       return queuedFiles.reduce((total, { sizeBytes }) => total + sizeBytes, 0);
     },
-    placeholderData: (previousBytes) => previousBytes,
+    // A tab stays mounted, and listing the files blocks the JavaScript thread.
+    enabled: useIsFocused(),
+    placeholderData: keepPreviousData,
   });
   return downloadedBytes + unsentBytes;
 }

@@ -16,7 +16,7 @@ interface ShareFileButtonProps extends Omit<ButtonProps, 'onPress'> {
 
 /** Downloads `file` and opens the share sheet. It shows the progress, and Retry after a failure. */
 export function ShareFileButton({ file, startsOnMount, label, ...props }: ShareFileButtonProps) {
-  const { shareFile, progress } = useShareFile();
+  const { shareFile, receivedBytes } = useShareFile();
   const { run, isRunning, errorMessage } = useAsyncAction(() => shareFile(file), {
     errorDisplay: 'inline',
   });
@@ -32,7 +32,9 @@ export function ShareFileButton({ file, startsOnMount, label, ...props }: ShareF
       {errorMessage !== undefined && <Notice tone="danger" message={errorMessage} />}
       <Button
         icon={Share}
-        label={progress ? `Downloading · ${formatBytes(progress.receivedBytes)}` : idleLabel}
+        label={
+          receivedBytes === undefined ? idleLabel : `Downloading · ${formatBytes(receivedBytes)}`
+        }
         isLoading={isRunning}
         onPress={run}
         {...props}

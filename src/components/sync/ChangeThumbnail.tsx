@@ -15,7 +15,13 @@ export function ChangeThumbnail({ file }: Pick<UnsentChange, 'file'>) {
     >
       <Icon icon={file ? FileText : PencilLine} size={22} color="textSecondary" />
       {file?.mimeType.startsWith('image/') && (
-        <Image source={{ uri: file.uri }} accessibilityLabel="" style={StyleSheet.absoluteFill} />
+        <Image
+          source={{ uri: file.uri }}
+          accessibilityLabel=""
+          recyclingKey={file.uri}
+          cachePolicy="none"
+          style={StyleSheet.absoluteFill}
+        />
       )}
     </View>
   );

@@ -3,12 +3,14 @@ import { useState } from 'react';
 import { Card } from '@/components/common/Card';
 import { ProgressBar } from '@/components/common/ProgressBar';
 import { Text } from '@/components/common/Text';
+import { useRemainingUploadBytes } from '@/hooks/useRemainingUploadBytes';
 import type { SyncProgress } from '@/types/sync';
-import { formatCount } from '@/utils/format';
+import { formatBytes, formatCount } from '@/utils/format';
 
 /** Says what the queue is doing. Renders nothing while it is empty and the server is reachable. */
 export function SyncProgressCard({ status }: { status: SyncProgress }) {
   const { pendingCount, uploadCount, isOffline, hasError } = status;
+  const remainingBytes = useRemainingUploadBytes(uploadCount);
   const isStalled = isOffline || hasError;
   if (!isStalled && pendingCount === 0) return null;
 
@@ -20,6 +22,9 @@ export function SyncProgressCard({ status }: { status: SyncProgress }) {
       )}
       {!isStalled && uploadCount === 0 && (
         <QueueProgress verb="Sending" noun="change" remainingCount={pendingCount} />
+      )}
+      {uploadCount > 0 && remainingBytes > 0 && (
+        <Text variant="caption">{formatBytes(remainingBytes)} left</Text>
       )}
     </Card>
   );

@@ -55,6 +55,15 @@ describe('Sync issues', () => {
     expect(await screen.findByText('3 changes waiting')).toBeOnTheScreen();
   });
 
+  it('says how much is left to upload', async () => {
+    const { device, navigate } = await captureOffline();
+    for (const file of device.disk.files.values()) file.bytes = new Uint8Array(1.5 * 1024 * 1024);
+
+    await navigate('SyncIssues');
+
+    expect(await screen.findByText('1.5 MB left')).toBeOnTheScreen();
+  });
+
   it('lists a photo whose file is lost as not sent, with the reason', async () => {
     const { device, setOnline, sync, navigate } = await captureOffline();
     device.disk.files.clear();
