@@ -20,6 +20,10 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APPLICATION_ID,
     config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      // The share sheet's "Save Image" runs under the app's own permission.
+      NSPhotoLibraryAddUsageDescription: 'Snaglens saves the photo that you chose to your library.',
+    },
   },
   android: {
     package: APPLICATION_ID,
