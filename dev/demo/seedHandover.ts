@@ -10,7 +10,7 @@ export const DEMO_LINK_LABELS = {
   revoked: 'Site agent',
 };
 
-export function findRequired<Item>(items: Item[], fields: Partial<Item>): Item {
+function findRequired<Item>(items: Item[], fields: Partial<Item>): Item {
   const entries = Object.entries(fields) as [keyof Item, unknown][];
   const item = items.find((candidate) => entries.every(([key, value]) => candidate[key] === value));
   if (!item) throw new Error(`The demo has no record with ${JSON.stringify(fields)}.`);

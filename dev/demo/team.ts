@@ -1,5 +1,5 @@
 export const DEMO_ORGANISATION_NAME = 'Harlow Build';
-export const DEMO_EMAIL_DOMAIN = 'harlowbuild.example';
+const DEMO_EMAIL_DOMAIN = 'harlowbuild.example';
 
 export const DEMO_TEAM = [
   { displayName: 'Maya Patel', role: 'owner' },

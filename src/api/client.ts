@@ -3,7 +3,7 @@ import { create as createAxios, type AxiosAdapter, type AxiosInstance } from 'ax
 import { ApiError, findResponseError, RequestFailedError, type HttpResponse } from './errors';
 import type { paths } from './schema';
 
-export const JSON_TIMEOUT_MS = 15_000;
+const JSON_TIMEOUT_MS = 15_000;
 
 export interface ApiClientOptions {
   baseUrl: string;

@@ -22,8 +22,6 @@ export interface SessionState {
   expiredEmail?: string;
 }
 
-export type Session = ReturnType<typeof createSession>;
-
 /** The selected membership, else the first active one. Undefined if the user has none. */
 export function getCurrentMembership({
   memberships,

@@ -5,6 +5,5 @@ export type Schemas = components['schemas'];
 
 export type ErrorCode = Schemas['ErrorCode'];
 export type Membership = Schemas['Membership'];
-export type Organisation = Schemas['Organisation'];
 export type Role = Schemas['Role'];
 export type User = Schemas['User'];

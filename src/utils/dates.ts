@@ -22,7 +22,7 @@ export function countDaysUntil(isoValue: string, now = new Date()): number {
 }
 
 /** `09:12`. */
-export function formatTime(isoValue: string): string {
+function formatTime(isoValue: string): string {
   return format(parseISO(isoValue), 'HH:mm');
 }
 

@@ -1,7 +1,7 @@
 import { foldText } from './text';
 
 /** The most galleries that one step creates. */
-export const MAX_GALLERY_RANGE = 200;
+const MAX_GALLERY_RANGE = 200;
 
 /** Returns `Flat 1` to `Flat 40` for `('Flat', 1, 40)`, without those in `existingNames`. */
 export function buildGalleryNames(

@@ -1,6 +1,6 @@
 import type { PinEvent, Snag, SnagState } from '@/types/records';
 
-export const SNAG_STATE_LABELS: Record<SnagState, string> = {
+const SNAG_STATE_LABELS: Record<SnagState, string> = {
   open: 'Open',
   readyToCheck: 'Ready to check',
   resolved: 'Resolved',

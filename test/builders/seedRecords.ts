@@ -15,8 +15,6 @@ import {
   type UpdateFields,
 } from './ops';
 
-export type Seeder = ReturnType<typeof createSeeder>;
-
 /** Writes records as `account` through the server's push rules, and returns them as stored. */
 export function createSeeder(server: InMemoryServer, account: Account) {
   function applyOp<E extends Schemas['Entity']>(op: Schemas['SyncOp']): EntityRecord<E> {

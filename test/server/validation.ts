@@ -22,7 +22,7 @@ addFormats(ajv);
 ajv.addSchema({ components: parse(source, convertNullable).components }, 'api');
 
 /** Returns the first violation of the named OpenAPI schema, or undefined if `value` conforms. */
-export function findSchemaViolation(name: keyof Schemas, value: unknown): string | undefined {
+function findSchemaViolation(name: keyof Schemas, value: unknown): string | undefined {
   if (ajv.validate(`api#/components/schemas/${name}`, value)) return undefined;
   const [error] = ajv.errors ?? [];
   const field = error?.params.additionalProperty ?? (error?.instancePath.slice(1) || name);

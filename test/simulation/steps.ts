@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import { USER_ACTION_WEIGHTS, type UserActionName } from './userActions';
 
-export const PHONE_COUNT = 3;
+const PHONE_COUNT = 3;
 
 const FAULTS = ['lostRequest', 'lostResponse', 'serverError', 'proxyPage', 'rateLimit'] as const;
 export type Fault = (typeof FAULTS)[number];

@@ -23,7 +23,7 @@ function getParent<C extends Collection>(records: RecordStore, row: Row<C>): Row
 }
 
 /** Returns `row` followed by its ancestors, nearest first. */
-export function listAncestry(records: RecordStore, row: Row): Row[] {
+function listAncestry(records: RecordStore, row: Row): Row[] {
   const parent = getParent(records, row);
   return parent ? [row, ...listAncestry(records, parent)] : [row];
 }
