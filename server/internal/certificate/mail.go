@@ -16,13 +16,20 @@ import (
 	"snaglens/server/internal/report/pdf"
 )
 
+// The signer's address is unverified, so the mails that one member can cause are limited.
+const (
+	maxSignerMailCount = 300
+	signerMailWindow   = 24 * time.Hour
+)
+
 // FormatFileName returns the file name of the certificate of signOff.
 func FormatFileName(signOff model.SignOff) string {
 	return filename.Sanitise(fmt.Sprintf("%s - Sign-off certificate %s.pdf", signOff.ScopeName, signOff.CreatedAt.Format(time.DateOnly)))
 }
 
 // insertMails addresses the certificate to the signer, and to the member who took the sign-off or
-// created its link unless that member has left the organisation.
+// created its link unless that member has left the organisation. It leaves the signer out if that
+// member's earlier sign-offs in signerMailWindow have maxSignerMailCount signers' addresses.
 func insertMails(tx *database.OrgTx, signOff model.SignOff) error {
 	return tx.Exec(`
 		INSERT INTO certificate_mails (sign_off_id, org_id, recipient, created_at)
@@ -30,8 +37,15 @@ func insertMails(tx *database.OrgTx, signOff model.SignOff) error {
 		FROM sign_offs s
 		LEFT JOIN share_links l ON l.id = s.share_link_id AND l.org_id = s.org_id
 		LEFT JOIN memberships m ON m.user_id = COALESCE(s.created_by, l.created_by) AND m.org_id = s.org_id AND NOT m.deleted
-		CROSS JOIN unnest(ARRAY[s.signer_email, m.email]) AS recipient
-		WHERE s.id = ? AND s.org_id = ? AND recipient IS NOT NULL`, tx.Now, signOff.ID, signOff.OrgID).Error
+		CROSS JOIN LATERAL (
+			SELECT count(*) AS mail_count FROM sign_offs other
+			LEFT JOIN share_links other_link ON other_link.id = other.share_link_id AND other_link.org_id = other.org_id
+			WHERE other.signer_email IS NOT NULL AND other.received_at > ? AND (other.received_at, other.id) < (s.received_at, s.id)
+				AND COALESCE(other.created_by, other_link.created_by) = COALESCE(s.created_by, l.created_by)
+		) earlier
+		CROSS JOIN unnest(ARRAY[CASE WHEN earlier.mail_count < ? THEN s.signer_email END, m.email]) AS recipient
+		WHERE s.id = ? AND s.org_id = ? AND recipient IS NOT NULL`,
+		tx.Now, signOff.ReceivedAt.Add(-signerMailWindow), maxSignerMailCount, signOff.ID, signOff.OrgID).Error
 }
 
 // sendPendingMails tries every recipient, even if one fails.

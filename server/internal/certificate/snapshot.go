@@ -14,7 +14,6 @@ import (
 
 	"snaglens/server/api"
 	"snaglens/server/internal/model"
-	"snaglens/server/internal/report/snaglist"
 )
 
 const (
@@ -102,7 +101,7 @@ func (s *Service) fillReferences(ctx context.Context, signOff model.SignOff, sna
 
 // sortSnags orders by gallery and then by reference, which every snag must have.
 func sortSnags(snagsByPinID map[string]api.SignOffSnag) []api.SignOffSnag {
-	collator := snaglist.NewCollator()
+	collator := model.NewNameCollator()
 	return slices.SortedFunc(maps.Values(snagsByPinID), func(left, right api.SignOffSnag) int {
 		return cmp.Or(
 			collator.CompareString(left.GalleryName, right.GalleryName),

@@ -5,7 +5,6 @@ import (
 	"io"
 
 	"snaglens/server/api"
-	"snaglens/server/internal/share"
 )
 
 func (s *server) CreateReport(ctx context.Context, request api.CreateReportRequestObject) (api.CreateReportResponseObject, error) {
@@ -23,8 +22,7 @@ func (s *server) ExportProject(ctx context.Context, request api.ExportProjectReq
 	if err != nil {
 		return nil, err
 	}
-	return nil, sendLinkDownload(ctx, "application/zip", share.Download{
-		FileName: archive.FileName,
-		Write:    func(output io.Writer) error { return archive.Write(ctx, output) },
+	return nil, sendDownload(ctx, "application/zip", archive.FileName, func(output io.Writer) error {
+		return archive.Write(ctx, output)
 	})
 }

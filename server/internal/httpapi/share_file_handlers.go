@@ -4,9 +4,6 @@ import (
 	"context"
 	"errors"
 	"fmt"
-	"mime"
-	"net/http"
-	"time"
 
 	"snaglens/server/api"
 	"snaglens/server/internal/share"
@@ -40,7 +37,7 @@ func (s *server) DownloadLinkPhoto(ctx context.Context, request api.DownloadLink
 	if err != nil {
 		return nil, s.presentLinkError(ctx, err)
 	}
-	return nil, sendLinkDownload(ctx, "image/jpeg", download)
+	return nil, sendDownload(ctx, "image/jpeg", download.FileName, download.Write)
 }
 
 func (s *server) DownloadLinkArchive(ctx context.Context, _ api.DownloadLinkArchiveRequestObject) (api.DownloadLinkArchiveResponseObject, error) {
@@ -48,7 +45,7 @@ func (s *server) DownloadLinkArchive(ctx context.Context, _ api.DownloadLinkArch
 	if err != nil {
 		return nil, s.presentLinkError(ctx, err)
 	}
-	return nil, sendLinkDownload(ctx, "application/zip", download)
+	return nil, sendDownload(ctx, "application/zip", download.FileName, download.Write)
 }
 
 func (s *server) DownloadLinkReport(ctx context.Context, _ api.DownloadLinkReportRequestObject) (api.DownloadLinkReportResponseObject, error) {
@@ -60,24 +57,5 @@ func (s *server) DownloadLinkReport(ctx context.Context, _ api.DownloadLinkRepor
 	if err != nil {
 		return nil, s.presentLinkError(ctx, err)
 	}
-	return nil, sendLinkDownload(ctx, "application/pdf", download)
-}
-
-// sendLinkDownload streams download. If that fails part-way it breaks the connection, so that the
-// browser reports a failed download and does not keep a truncated file.
-func sendLinkDownload(ctx context.Context, contentType string, download share.Download) error {
-	c := getGinContext(ctx)
-	c.Header("Content-Type", contentType)
-	c.Header("Content-Disposition", mime.FormatMediaType("attachment", map[string]string{"filename": download.FileName}))
-	err := download.Write(c.Writer)
-	if err == nil {
-		return nil
-	}
-	if c.Writer.Written() {
-		// An expired deadline stops the final chunk. Unlike a panic, it lets the request be logged.
-		return errors.Join(err, http.NewResponseController(c.Writer).SetWriteDeadline(time.Now()))
-	}
-	c.Header("Content-Type", "")
-	c.Header("Content-Disposition", "")
-	return err
+	return nil, sendDownload(ctx, "application/pdf", download.FileName, download.Write)
 }

@@ -6,6 +6,8 @@ import (
 
 	"golang.org/x/text/cases"
 	"golang.org/x/text/unicode/norm"
+
+	"snaglens/server/api"
 )
 
 const maxExcerptLength = 140
@@ -45,4 +47,16 @@ func BuildExcerpt(noteText string) *string {
 	}
 	characters := []rune(noteText)
 	return new(string(characters[:min(len(characters), maxExcerptLength)]))
+}
+
+// FormatSnagState returns the app's label for state.
+func FormatSnagState(state api.SnagState) string {
+	switch state {
+	case api.SnagStateResolved:
+		return "Resolved"
+	case api.SnagStateReadyToCheck:
+		return "Ready to check"
+	default:
+		return "Open"
+	}
 }

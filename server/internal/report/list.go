@@ -31,7 +31,7 @@ func (s *Service) LoadList(ctx context.Context, orgID, authorID uuid.UUID, reque
 
 	list := &snaglist.List{
 		OrganisationName: rows.organisation.Name,
-		Logo:             s.BuildImageSource(orgID, rows.organisation.LogoBlobKey),
+		Logo:             s.buildImageSource(orgID, rows.organisation.LogoBlobKey),
 		Subtitle:         reportScope.gallery.Name,
 		AuthorName:       rows.author.DisplayName,
 		HasInternalNotes: reportScope.includesInternalNotes(),
@@ -45,8 +45,8 @@ func (s *Service) LoadList(ctx context.Context, orgID, authorID uuid.UUID, reque
 	return list, nil
 }
 
-// BuildImageSource returns the source of a blob's report rendition, or nil if blobKey is nil.
-func (s *Service) BuildImageSource(orgID uuid.UUID, blobKey *string) snaglist.ImageSource {
+// buildImageSource returns the source of a blob's report rendition, or nil if blobKey is nil.
+func (s *Service) buildImageSource(orgID uuid.UUID, blobKey *string) snaglist.ImageSource {
 	if blobKey == nil {
 		return nil
 	}
@@ -87,7 +87,7 @@ func (s *Service) addPhotos(list *snaglist.List, orgID uuid.UUID, rows scopeRows
 			list.AddPhoto(snaglist.Gallery{ID: photo.GalleryID, ProjectName: photo.ProjectName, Name: photo.GalleryName}, snaglist.Photo{
 				Number:  photo.Number,
 				TakenAt: photo.TakenAt,
-				Image:   s.BuildImageSource(orgID, &photo.BlobKey),
+				Image:   s.buildImageSource(orgID, &photo.BlobKey),
 				Strokes: strokesByPhotoID[photo.ID],
 				Snags:   snags,
 			})
@@ -119,7 +119,7 @@ func (s *Service) buildSnags(orgID uuid.UUID, rows scopeRows) map[uuid.UUID][]sn
 			CreatorName:    pin.CreatorName,
 			ResolvedAt:     pin.ResolvedAt,
 			ResolverName:   pin.ResolverName,
-			FixPhoto:       s.BuildImageSource(orgID, pin.FixPhotoKey),
+			FixPhoto:       s.buildImageSource(orgID, pin.FixPhotoKey),
 			Notes:          notesByPinID[pin.ID],
 		})
 	}

@@ -12,7 +12,6 @@ import (
 
 	"snaglens/server/api"
 	"snaglens/server/internal/model"
-	"snaglens/server/internal/report/snaglist"
 )
 
 // PhotoNumberSQL is an SQL expression for snaglist.Photo.Number, in a query that selects all live
@@ -82,7 +81,7 @@ func loadRows(db *gorm.DB, reportScope scope, authorID uuid.UUID) (scopeRows, er
 	if err != nil {
 		return scopeRows{}, fmt.Errorf("load report rows: %w", err)
 	}
-	collator := snaglist.NewCollator()
+	collator := model.NewNameCollator()
 	slices.SortStableFunc(rows.photos, func(left, right photoRow) int {
 		if left.GalleryID == right.GalleryID {
 			return 0

@@ -7,8 +7,6 @@ import (
 	"time"
 
 	"github.com/google/uuid"
-	"golang.org/x/text/collate"
-	"golang.org/x/text/language"
 	"gorm.io/gorm"
 
 	"snaglens/server/api"
@@ -109,7 +107,7 @@ func (rows *linkRows) loadDetails(db *gorm.DB, link Link, scopes ...func(*gorm.D
 
 // sortByGalleryName puts "Flat 2" before "Flat 10" and keeps the order within each gallery.
 func sortByGalleryName(photos []photoRow) {
-	collator := collate.New(language.BritishEnglish, collate.Numeric)
+	collator := model.NewNameCollator()
 	slices.SortStableFunc(photos, func(left, right photoRow) int {
 		if left.GalleryID == right.GalleryID {
 			return 0

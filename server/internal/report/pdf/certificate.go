@@ -110,7 +110,7 @@ func (c *canvas) placeSignedSnags(title string, snags []api.SignOffSnag, isResol
 		}
 		rows = append(rows, c.buildRow(columns, styleBody,
 			readOptional(snag.SnagReference), snaglist.FormatTitle(readOptional(snag.Title)),
-			joinDetails(snag.GalleryName, readOptional(snag.Room)), readOptional(snag.Trade), snaglist.FormatState(snag.State), dueDate))
+			joinDetails(snag.GalleryName, readOptional(snag.Room)), readOptional(snag.Trade), model.FormatSnagState(snag.State), dueDate))
 	}
 	c.placeTable(title, columns, rows)
 }

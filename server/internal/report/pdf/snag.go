@@ -5,6 +5,7 @@ import (
 	"time"
 
 	"snaglens/server/api"
+	"snaglens/server/internal/model"
 	"snaglens/server/internal/report/snaglist"
 )
 
@@ -72,7 +73,7 @@ func (r *reportLayout) buildReference(snag snaglist.Snag) block {
 }
 
 func (r *reportLayout) listTags(snag snaglist.Snag) []tag {
-	tags := []tag{{snaglist.FormatState(snag.State), stateStyles[snag.State].tag}, {snag.Trade, toneNeutral}}
+	tags := []tag{{model.FormatSnagState(snag.State), stateStyles[snag.State].tag}, {snag.Trade, toneNeutral}}
 	if r.list.IsOverdue(snag) {
 		tags = append(tags, tag{"Overdue, due " + snag.DueDate.Format(shortDateLayout), toneDanger})
 	} else if snag.DueDate != nil {

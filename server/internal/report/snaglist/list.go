@@ -113,18 +113,6 @@ func FormatTitle(title string) string {
 	return cmp.Or(title, "No title")
 }
 
-// FormatState returns the app's label for state.
-func FormatState(state api.SnagState) string {
-	switch state {
-	case api.SnagStateResolved:
-		return "Resolved"
-	case api.SnagStateReadyToCheck:
-		return "Ready to check"
-	default:
-		return "Open"
-	}
-}
-
 // FormatNoteText returns the text of note, after what the note did to the snag.
 func FormatNoteText(note api.LinkComment) string {
 	switch {

@@ -3,9 +3,6 @@ package snaglist
 import (
 	"slices"
 
-	"golang.org/x/text/collate"
-	"golang.org/x/text/language"
-
 	"snaglens/server/api"
 	"snaglens/server/internal/model"
 )
@@ -26,11 +23,6 @@ type Summary struct {
 	Overall   Totals
 	ByTrade   []Totals
 	ByGallery []Totals
-}
-
-// NewCollator returns the order of names in the app, in which "Flat 2" precedes "Flat 10".
-func NewCollator() *collate.Collator {
-	return collate.New(language.BritishEnglish, collate.Numeric)
 }
 
 // Summarise counts the snags. Trades match by model.FoldTrade, and snags with none come last.
@@ -77,7 +69,7 @@ func sortTrades(totalsByTradeKey map[string]*Totals) []Totals {
 			trades = append(trades, *totals)
 		}
 	}
-	collator := NewCollator()
+	collator := model.NewNameCollator()
 	slices.SortFunc(trades, func(left, right Totals) int { return collator.CompareString(left.Name, right.Name) })
 	if withoutTrade := totalsByTradeKey[""]; withoutTrade.SnagCount > 0 {
 		trades = append(trades, *withoutTrade)

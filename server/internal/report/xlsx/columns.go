@@ -5,6 +5,7 @@ import (
 	"strings"
 	"time"
 
+	"snaglens/server/internal/model"
 	"snaglens/server/internal/report/snaglist"
 )
 
@@ -38,7 +39,7 @@ var columns = []struct {
 	{"Gallery", 16, cellTypeText, func(r row) any { return r.gallery.Name }},
 	{"Room", 16, cellTypeText, func(r row) any { return r.snag.Room }},
 	{"Title", 46, cellTypeText, func(r row) any { return r.snag.Title }},
-	{"Status", 16, cellTypeText, func(r row) any { return snaglist.FormatState(r.snag.State) }},
+	{"Status", 16, cellTypeText, func(r row) any { return model.FormatSnagState(r.snag.State) }},
 	{"Trade", 18, cellTypeText, func(r row) any { return r.snag.Trade }},
 	{"Assigned to", 18, cellTypeText, func(r row) any { return r.snag.AssigneeName }},
 	{"Priority", 11, cellTypeText, func(r row) any { return formatFlag(r.snag.IsHighPriority, "High", "Normal") }},

@@ -9,17 +9,12 @@ import (
 	"unicode"
 
 	"snaglens/server/api"
+	"snaglens/server/internal/model"
 	"snaglens/server/internal/share/linkview"
 )
 
 // avatarColourCount matches `.avatar-N` in the stylesheet.
 const avatarColourCount = 4
-
-var stateLabels = map[api.SnagState]string{
-	api.SnagStateOpen:         "Open",
-	api.SnagStateReadyToCheck: "Ready to check",
-	api.SnagStateResolved:     "Resolved",
-}
 
 var limitsByName = map[string]int{
 	"name":          linkview.MaxNameLength,
@@ -37,7 +32,7 @@ func buildTemplateFunctions(loadedAssets assets) template.FuncMap {
 		"formatCropClasses": formatCropClasses,
 		"formatInitials":    formatInitials,
 		"formatPercentage":  formatPercentage,
-		"formatState":       func(state api.SnagState) string { return stateLabels[state] },
+		"formatState":       model.FormatSnagState,
 		"formatStrokePath":  formatStrokePath,
 		"formatTimestamp":   func(value time.Time) string { return value.UTC().Format(time.RFC3339) },
 		"formatViewBox":     formatViewBox,
