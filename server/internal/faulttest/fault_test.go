@@ -23,12 +23,11 @@ const (
 func signalUnderLoad(t *testing.T, signal os.Signal) (*workload, []int) {
 	t.Helper()
 	server := apptest.NewServer(t)
-	binaryPath := buildServerBinary(t)
-	process := startProcess(t, binaryPath, server.Config)
+	process := startProcess(t, server.Config)
 	load := startWorkload(t, server.SignIn(email), process.url)
 	var exitCodes []int
 	for range faultCount {
-		nextProcess := startProcess(t, binaryPath, server.Config)
+		nextProcess := startProcess(t, server.Config)
 		load.waitForProgress()
 		require.NoError(t, process.Process.Signal(signal))
 		load.serverURL.Store(&nextProcess.url)

@@ -27,7 +27,7 @@ func startMeasuredProcess(t *testing.T) *apptest.Client {
 	client := server.SignIn(email)
 	// Without Redis no job runs, so an image is decoded once, by the request for its rendition.
 	server.Redis.Close()
-	process := startProcess(t, buildServerBinary(t), server.Config)
+	process := startProcess(t, server.Config)
 	t.Cleanup(func() {
 		peakBytes := readPeakMemoryBytes(t, process.Process.Pid)
 		t.Logf("peak memory: %d MB", peakBytes/1_000_000)

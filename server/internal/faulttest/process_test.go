@@ -1,6 +1,7 @@
 package faulttest
 
 import (
+	"fmt"
 	"os"
 	"os/exec"
 	"path/filepath"
@@ -15,22 +16,30 @@ import (
 
 var listeningPattern = regexp.MustCompile(`"msg":"listening","address":"([^"]+)"`)
 
+var binaryPath string
+
 // serverProcess is the production binary, running as a child process.
 type serverProcess struct {
 	*exec.Cmd
 	url string
 }
 
-func buildServerBinary(t *testing.T) string {
-	t.Helper()
-	binaryPath := filepath.Join(t.TempDir(), "server")
-	output, err := exec.CommandContext(t.Context(), "go", "build", "-o", binaryPath, "snaglens/server/cmd/server").CombinedOutput()
-	require.NoError(t, err, "go build: %s", output)
-	return binaryPath
+// TestMain builds the binary once for all tests.
+func TestMain(m *testing.M) {
+	directory, err := os.MkdirTemp("", "snaglens-faulttest-*")
+	if err != nil {
+		panic(err)
+	}
+	defer os.RemoveAll(directory)
+	binaryPath = filepath.Join(directory, "server")
+	if output, err := exec.Command("go", "build", "-o", binaryPath, "snaglens/server/cmd/server").CombinedOutput(); err != nil {
+		panic(fmt.Sprintf("go build: %v: %s", err, output))
+	}
+	m.Run()
 }
 
-// startProcess runs binaryPath in an empty directory, on the database, Redis and media of settings.
-func startProcess(t *testing.T, binaryPath string, settings config.Config) serverProcess {
+// startProcess runs the binary in an empty directory, on the database, Redis and media of settings.
+func startProcess(t *testing.T, settings config.Config) serverProcess {
 	t.Helper()
 	command := exec.Command(binaryPath)
 	command.Dir = t.TempDir()
