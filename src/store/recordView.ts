@@ -68,7 +68,7 @@ export class RecordView {
   /** Adds, replaces or removes a record. */
   set(type: RecordType, id: string, record: AnyRecord | undefined): void {
     const previousRecord = this.recordsById[type].get(id);
-    if (shallow(previousRecord, record)) return;
+    if (previousRecord ? shallow(previousRecord, record) : !record) return;
     if (record) this.recordsById[type].set(id, record);
     else this.recordsById[type].delete(id);
 

@@ -46,10 +46,9 @@ export class ConfirmedRecords {
   }
 
   async load(storedKeys: readonly string[]): Promise<void> {
-    const [cursorJson] = await Promise.all([
-      this.options.storage.getItem(this.options.keys.cursor),
-      ...RECORD_TYPES.map((type) => this.tables[type].load(storedKeys)),
-    ]);
+    // The cached project list renders during this read, before the tables scan `storedKeys`.
+    const cursorJson = await this.options.storage.getItem(this.options.keys.cursor);
+    await Promise.all(RECORD_TYPES.map((type) => this.tables[type].load(storedKeys)));
     this.cursor = cursorJson ? (JSON.parse(cursorJson) as PullCursor) : undefined;
     for (const type of RECORD_TYPES) this.publish(type, this.tables[type].list());
   }

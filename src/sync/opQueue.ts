@@ -2,7 +2,7 @@ import pLimit from 'p-limit';
 
 import type { KeyValueStorage } from '@/device/types';
 
-import { awaitsUpload, findRoots, isRejected, type OpDraft, type QueuedOp } from './ops';
+import { awaitsUpload, isRejected, RootFinder, type OpDraft, type QueuedOp } from './ops';
 import { QueueIndex } from './queueIndex';
 import { SegmentedTable } from './storage/segmentedTable';
 
@@ -32,8 +32,8 @@ export class OpQueue {
   /** In sequence order. */
   private readonly opsById = new Map<string, QueuedOp>();
   private lastSequence = 0;
-  /** Cached until the next change. */
-  private issueRoots: ReadonlyMap<string, QueuedOp> | undefined;
+  /** Extended by an append, and discarded by any other change. */
+  private issueRootFinder: RootFinder | undefined;
 
   constructor(options: OpQueueOptions) {
     this.options = options;
@@ -57,16 +57,15 @@ export class OpQueue {
 
   /** Maps the id of each op in Sync issues to the failed op under which it is listed. */
   findIssueRoots(): ReadonlyMap<string, QueuedOp> {
-    this.issueRoots ??=
-      this.index.failedOps.size > 0
-        ? findRoots(this.list(), (op) => op.failure !== undefined)
-        : new Map();
-    return this.issueRoots;
+    this.issueRootFinder ??= new RootFinder((op) => op.failure !== undefined).add(
+      this.index.failedOps.size > 0 ? this.list() : [],
+    );
+    return this.issueRootFinder.rootsByOpId;
   }
 
   /** Returns the ids of the rejected ops and of the dependants of rejected creates. */
   findHiddenOpIds(): Set<string> {
-    return new Set(findRoots(this.listIssueOps(), isRejected).keys());
+    return new Set(new RootFinder(isRejected).add(this.listIssueOps()).rootsByOpId.keys());
   }
 
   /** Returns the ops that are in Sync issues, in sequence order. */
@@ -149,6 +148,8 @@ export class OpQueue {
   }
 
   private publish({ savedOps = [], removedOps = [] }: QueueChange): void {
+    const isAppend = removedOps.length === 0 && savedOps.every((op) => !this.get(op.id));
+    this.issueRootFinder = isAppend ? this.issueRootFinder?.add(savedOps) : undefined;
     for (const op of savedOps) {
       const previousOp = this.get(op.id);
       if (previousOp) this.index.remove(previousOp);
@@ -161,7 +162,6 @@ export class OpQueue {
       this.index.remove(this.get(op.id) ?? op);
       this.opsById.delete(op.id);
     }
-    this.issueRoots = undefined;
     this.options.onChange([...savedOps, ...removedOps]);
   }
 }

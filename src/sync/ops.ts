@@ -81,35 +81,39 @@ export function toSyncOp({ id, entity, entityId, action, payload }: QueuedOp): S
     : { id, entity, entityId, op: 'upsert', payload };
 }
 
-function findNeededRoot(op: QueuedOp, rootsByRecordId: ReadonlyMap<unknown, QueuedOp>) {
-  let root = rootsByRecordId.get(op.entityId);
-  for (const field of REFERENCE_FIELDS) root ??= rootsByRecordId.get(op.payload[field]);
-  return root;
-}
-
 /**
  * Maps the id of each op that satisfies `isRoot`, and of each op that needs a record created by
- * one of those, to the earliest root it needs. `ops` must be in sequence order.
+ * one of those, to the earliest root it needs. Ops must be added in sequence order.
  */
-export function findRoots(
-  ops: readonly QueuedOp[],
-  isRoot: (op: QueuedOp) => boolean,
-): Map<string, QueuedOp> {
-  const rootsByOpId = new Map<string, QueuedOp>();
-  const rootsByRecordId = new Map<unknown, QueuedOp>();
-  for (const op of ops) {
-    const inheritedRoot =
-      rootsByRecordId.size > 0 ? findNeededRoot(op, rootsByRecordId) : undefined;
-    const root = inheritedRoot ?? (isRoot(op) ? op : undefined);
-    if (!root) continue;
-    rootsByOpId.set(op.id, root);
-    if (op.action === 'create') rootsByRecordId.set(op.entityId, root);
+export class RootFinder {
+  readonly rootsByOpId = new Map<string, QueuedOp>();
+  private readonly rootsByRecordId = new Map<unknown, QueuedOp>();
+  private readonly isRoot: (op: QueuedOp) => boolean;
+
+  constructor(isRoot: (op: QueuedOp) => boolean) {
+    this.isRoot = isRoot;
   }
-  return rootsByOpId;
+
+  add(ops: readonly QueuedOp[]): this {
+    for (const op of ops) {
+      const root = this.findNeededRoot(op) ?? (this.isRoot(op) ? op : undefined);
+      if (!root) continue;
+      this.rootsByOpId.set(op.id, root);
+      if (op.action === 'create') this.rootsByRecordId.set(op.entityId, root);
+    }
+    return this;
+  }
+
+  private findNeededRoot(op: QueuedOp): QueuedOp | undefined {
+    if (this.rootsByRecordId.size === 0) return undefined;
+    let root = this.rootsByRecordId.get(op.entityId);
+    for (const field of REFERENCE_FIELDS) root ??= this.rootsByRecordId.get(op.payload[field]);
+    return root;
+  }
 }
 
 /** Returns the ops that satisfy `isRoot` together with their dependants, in sequence order. */
 export function selectWithDependants(ops: readonly QueuedOp[], isRoot: (op: QueuedOp) => boolean) {
-  const roots = findRoots(ops, isRoot);
+  const roots = new RootFinder(isRoot).add(ops).rootsByOpId;
   return ops.filter((op) => roots.has(op.id));
 }

@@ -77,7 +77,11 @@ export class LazyTable<TableRow extends Row> extends SegmentedTable<TableRow> {
 
   protected override async writeSegment(segmentNumber: number, rows: TableRow[]): Promise<void> {
     const entries = rows.map((row): IndexEntry => [row.id, this.options.getParentId(row)]);
-    await writeArray(this.storage, this.options.indexKeyPrefix + segmentNumber, entries);
+    await writeArray(
+      this.storage,
+      this.options.indexKeyPrefix + segmentNumber,
+      JSON.stringify(entries),
+    );
     await super.writeSegment(segmentNumber, rows);
   }
 

@@ -18,6 +18,8 @@ export class SegmentedTable<TableRow extends Row> {
   protected lastSegmentNumber = 0;
   private lastSegmentSize = 0;
   private readonly dirtySegmentNumbers = new Set<number>();
+  /** The JSON that measured each new row, kept until the flush so that a pull serialises once. */
+  private readonly jsonsByNewRow = new Map<TableRow, string>();
 
   protected readonly storage: KeyValueStorage;
   private readonly keyPrefix: string;
@@ -34,7 +36,8 @@ export class SegmentedTable<TableRow extends Row> {
   }
 
   get(id: string): TableRow | undefined {
-    return this.segments.get(this.segmentNumbersById.get(id) ?? -1)?.get(id);
+    const segmentNumber = this.segmentNumbersById.get(id);
+    return segmentNumber === undefined ? undefined : this.segments.get(segmentNumber)?.get(id);
   }
 
   /** Returns the rows that are in memory. */
@@ -64,11 +67,14 @@ export class SegmentedTable<TableRow extends Row> {
       await this.writeSegment(segmentNumber, rows);
       this.dirtySegmentNumbers.delete(segmentNumber);
     }
+    this.jsonsByNewRow.clear();
   }
 
   protected async writeSegment(segmentNumber: number, rows: TableRow[]): Promise<void> {
-    const size = await writeArray(this.storage, this.keyPrefix + segmentNumber, rows);
-    if (segmentNumber === this.lastSegmentNumber) this.lastSegmentSize = size;
+    const jsons = rows.map((row) => this.jsonsByNewRow.get(row) ?? JSON.stringify(row));
+    const json = `[${jsons.join(',')}]`;
+    await writeArray(this.storage, this.keyPrefix + segmentNumber, json);
+    if (segmentNumber === this.lastSegmentNumber) this.lastSegmentSize = json.length;
   }
 
   protected async loadSegments(segmentNumbers: readonly number[]): Promise<void> {
@@ -93,7 +99,9 @@ export class SegmentedTable<TableRow extends Row> {
       this.lastSegmentNumber += 1;
       this.lastSegmentSize = 0;
     }
-    this.lastSegmentSize += JSON.stringify(row).length;
+    const json = JSON.stringify(row);
+    this.jsonsByNewRow.set(row, json);
+    this.lastSegmentSize += json.length;
     this.segmentNumbersById.set(row.id, this.lastSegmentNumber);
     return this.lastSegmentNumber;
   }
@@ -120,9 +128,7 @@ export async function readArrays<Item>(
   }));
 }
 
-/** Removes the key of an empty array. Returns the length of the JSON. */
-export async function writeArray(storage: KeyValueStorage, key: string, items: unknown[]) {
-  const json = JSON.stringify(items);
-  await (items.length > 0 ? storage.setItem(key, json) : storage.removeItem(key));
-  return json.length;
+/** Removes the key of an empty array. */
+export function writeArray(storage: KeyValueStorage, key: string, json: string): Promise<void> {
+  return json === '[]' ? storage.removeItem(key) : storage.setItem(key, json);
 }
