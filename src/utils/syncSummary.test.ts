@@ -24,4 +24,12 @@ describe('summariseSync', () => {
   ])('describes %j as %p', (changes, expected) => {
     expect(summariseSync({ ...SYNCED, ...changes }).label).toBe(expected);
   });
+
+  it.each<[Partial<SyncStatus>, string]>([
+    [{ isOffline: true }, 'Offline'],
+    [{ isOffline: true, pendingCount: 4 }, '4 pending'],
+    [{ issueCount: 1, pendingCount: 4 }, '1 issue'],
+  ])('shortens %j to %p', (changes, expected) => {
+    expect(summariseSync({ ...SYNCED, ...changes }).shortLabel).toBe(expected);
+  });
 });

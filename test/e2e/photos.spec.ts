@@ -53,7 +53,7 @@ test('acceptance check 2: photos and a pin made offline reach a second device', 
   await tapPhoto(page, CENTRE);
   await fillField(page, 'Note', 'Fill and repaint');
   await pressButtons(page, 'Save and next', 'Done');
-  await expectSyncStatus(page, 'Offline · 4 pending');
+  await expectSyncStatus(page, '4 pending');
   await phone.setOffline(false);
   await expectSyncStatus(page, 'Synced');
 

@@ -41,7 +41,8 @@ export function StatusButtons({ snag }: { snag: Snag }) {
       ) : (
         <Button
           label="Mark resolved"
-          icon={Check}
+          // Beside "Send back", the icon would wrap the label at a large text size.
+          icon={snag.state === 'readyToCheck' ? undefined : Check}
           variant="success"
           className="shrink grow"
           onPress={() => statusChange.run('resolved')}

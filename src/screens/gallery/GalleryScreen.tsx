@@ -100,7 +100,7 @@ export function GalleryScreen({ navigation, route }: RootScreenProps<'Gallery'>)
             />
           </ScrollView>
         )}
-        <SyncBanner />
+        <SyncBanner isCompact />
       </View>
       {shownPhotos.length > 0 ? (
         <PhotoGrid
