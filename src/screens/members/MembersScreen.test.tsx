@@ -43,6 +43,29 @@ describe('Members', () => {
     expect(await screen.findByText(/already a member/)).toBeOnTheScreen();
   });
 
+  it('names an organisation that is still "My organisation" in the invitation', async () => {
+    const { server } = await openTeam();
+
+    await press('Invite someone');
+    await fillIn('Their e-mail', 'ben@example.com');
+    await fillIn('Your company name (optional)', 'Harlow Build');
+    await press('Send invitation');
+
+    await screen.findByText('Invited');
+    expect(server.inbox.listMail('ben@example.com')[0]?.subject).toContain('Harlow Build');
+  });
+
+  it('mails an invitation again', async () => {
+    const { server } = await openTeam();
+    await invite('ben@example.com');
+
+    await press(/ben@example.com/);
+    await press('Send again');
+
+    expect(await screen.findByText('Invitation sent again.')).toBeOnTheScreen();
+    expect(server.inbox.listMail('ben@example.com')).toHaveLength(2);
+  });
+
   it('cancels an invitation', async () => {
     const { listMembers } = await openTeam();
     await invite('ben@example.com');

@@ -161,6 +161,17 @@ describe('a report', () => {
     expect(await screen.findByText('Ready to send or save')).toBeOnTheScreen();
   });
 
+  it('keeps its options open and says why when the server refuses it', async () => {
+    const { server } = await openSnags();
+    await press('Report on these snags');
+    server.switches.isForbidden = true;
+
+    await press('Create report');
+
+    expect(await screen.findByText("Your role doesn't allow that.")).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Create report' })).toBeEnabled();
+  });
+
   it('says that it needs signal', async () => {
     const { setOnline } = await openSnags();
     await setOnline(false);
