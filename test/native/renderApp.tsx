@@ -55,6 +55,8 @@ export async function launchApp({
   runningServices.add(services);
   const navigation = createNavigationContainerRef<RootStackParamList>();
   const { unmount } = render(<App services={services} navigationRef={navigation} />);
+  // The session and the launch URL load in promises, whose updates must run inside `act`.
+  await act(async () => {});
   await waitFor(() => expect(navigation.isReady()).toBe(true));
 
   return {

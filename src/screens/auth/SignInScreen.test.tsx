@@ -1,10 +1,12 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakeDevice } from '../../../test/device/createFakeDevice';
 import { fillIn, press } from '../../../test/native/interactions';
 import { createFixture, launchApp, renderApp, type Fixture } from '../../../test/native/renderApp';
 
 const EMAIL = 'ben@example.com';
+const RESEND_DELAY_MS = 30_000;
+const CODE_LIFETIME_MS = 600_000;
 
 async function requestCode({ server }: Fixture, typedEmail = EMAIL) {
   await fillIn('Work e-mail', typedEmail);
@@ -88,6 +90,76 @@ describe('signing in with a code', () => {
     await press('Send me a code');
 
     expect(await screen.findByText(/Too many tries. Try again in \d+ minutes/)).toBeOnTheScreen();
+  });
+});
+
+describe('as time passes', () => {
+  function advanceClock(durationMs: number) {
+    jest.spyOn(Date, 'now').mockImplementation(() => new Date().getTime() + durationMs);
+  }
+
+  afterEach(() => {
+    jest.useRealTimers();
+    jest.spyOn(Date, 'now').mockRestore();
+  });
+
+  it('offers a new code only after 30 s', async () => {
+    await requestCode(await launchSignedOut());
+    expect(screen.queryByText('Send a new code')).toBeNull();
+
+    advanceClock(RESEND_DELAY_MS);
+
+    expect(await screen.findByText('Send a new code')).toBeOnTheScreen();
+  });
+
+  it('signs in with a resent code', async () => {
+    const app = await launchSignedOut();
+    await requestCode(app);
+    advanceClock(RESEND_DELAY_MS);
+
+    await press('Send a new code');
+    await fillIn('6-digit code', app.server.inbox.getSignInMail(EMAIL).code);
+
+    expect(app.server.inbox.listMail(EMAIL)).toHaveLength(2);
+    expect(await screen.findByText('What should we call you?')).toBeOnTheScreen();
+  });
+
+  it('says how long to wait when a resend is rate-limited', async () => {
+    const app = await launchSignedOut();
+    for (let count = 0; count < 4; count += 1) requestLink(app, EMAIL);
+    await requestCode(app);
+    advanceClock(RESEND_DELAY_MS);
+
+    await press('Send a new code');
+
+    expect(await screen.findByText('Too many tries. Try again in 15 minutes.')).toBeOnTheScreen();
+  });
+
+  it('says when the code has expired', async () => {
+    const code = await requestCode(await launchSignedOut());
+    advanceClock(CODE_LIFETIME_MS);
+
+    await fillIn('6-digit code', code);
+
+    expect(await screen.findByText(/That code has expired/)).toBeOnTheScreen();
+  });
+
+  it('shows a spinner until the 15 s timeout, then "Can\'t connect"', async () => {
+    const { server } = await launchSignedOut();
+    server.switches.delayMs = 60_000;
+    await fillIn('Work e-mail', EMAIL);
+    // React schedules its work on these, and stalls if a faked callback is dropped.
+    jest.useFakeTimers({
+      doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate', 'performance'],
+    });
+    // `press` would wait for the request to end.
+    fireEvent.press(screen.getByRole('button', { name: 'Send me a code' }));
+
+    await act(() => jest.advanceTimersByTimeAsync(14_000));
+    expect(screen.getByRole('button', { name: 'Send me a code' })).toBeBusy();
+    await act(() => jest.advanceTimersByTimeAsync(1000));
+
+    expect(screen.getByText(/Can't connect/)).toBeOnTheScreen();
   });
 });
 
