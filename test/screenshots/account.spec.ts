@@ -1,6 +1,13 @@
+import { join } from 'node:path';
+
+import type { Route } from '@playwright/test';
+
 import { captureScreen } from '../e2e/support/captureScreen';
 import { fillField, getControl, pressButtons } from '../e2e/support/controls';
 import { expect, test } from '../e2e/support/fixtures';
+import { ROOT_DIRECTORY } from '../e2e/support/previewBundle';
+
+const LOGO_PATH = join(ROOT_DIRECTORY, 'assets/icon.png');
 
 test('account', async ({ openPhone, demo }) => {
   const { page } = await openPhone(demo.owner);
@@ -72,4 +79,47 @@ test('members', async ({ openPhone, createDemo }) => {
   await pressButtons(page, 'Close', 'Discard', 'Back', /^Members/);
   await expect(page.getByText(/Changes need a connection/)).toBeVisible();
   await captureScreen(page, 'members-offline');
+});
+
+test('company logo', async ({ openPhone, createUser }) => {
+  const phone = await openPhone(await createUser());
+  const { page } = phone;
+  await getControl(page, 'Account', 'tab').click();
+  await phone.pickFiles(getControl(page, /^Add a company logo/), LOGO_PATH);
+  await expect(getControl(page, /^Company logo/)).toBeVisible();
+  await captureScreen(page, 'account-logo');
+
+  await pressButtons(page, /^Company logo/);
+  await captureScreen(page, 'account-logo-menu');
+});
+
+test('members before the first download', async ({ openPhone, createUser }) => {
+  const phone = await openPhone();
+  const { page } = phone;
+  const heldRequests: Route[] = [];
+  await page.route(/\/sync\?/, (route) => route.abort());
+  await page.route('**/members', (route) => heldRequests.push(route));
+  await phone.signIn(await createUser());
+  await getControl(page, 'Account', 'tab').click();
+  await pressButtons(page, /^Members/);
+  await expect.poll(() => heldRequests.length).toBeGreaterThan(0);
+  await captureScreen(page, 'members-loading');
+
+  await Promise.all(heldRequests.map((route) => route.abort()));
+  await expect(getControl(page, 'Retry')).toBeVisible();
+  await captureScreen(page, 'members-error');
+});
+
+test('error boundary', async ({ openPhone, createUser }) => {
+  const { page } = await openPhone(await createUser());
+  // A member with neither a name nor an address makes the row throw.
+  await page.route('**/members', async (route) => {
+    const response = await route.fetch();
+    const body = (await response.text()).replace(/"(displayName|email)"/g, '"unknown"');
+    await route.fulfill({ response, body });
+  });
+  await getControl(page, 'Account', 'tab').click();
+  await pressButtons(page, /^Members/);
+  await expect(getControl(page, 'Restart')).toBeVisible();
+  await captureScreen(page, 'error-boundary');
 });

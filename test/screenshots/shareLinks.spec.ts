@@ -1,3 +1,4 @@
+import { buildDeleteOp } from '../builders/ops';
 import { captureScreen } from '../e2e/support/captureScreen';
 import { fillField, getControl, openFirstFlat, pressButtons } from '../e2e/support/controls';
 import { expect, test } from '../e2e/support/fixtures';
@@ -41,4 +42,32 @@ test('a first share link', async ({ openPhone, createUser }) => {
 
   await pressButtons(page, 'New link');
   await captureScreen(page, 'share-links-new-client');
+});
+
+test('an edited, an expired and an archived link', async ({ openPhone, createUser }) => {
+  const user = await createUser();
+  const project = await user.create('project', { name: 'Kingfisher Wharf' });
+  const projectId = project.id;
+  await user.create('shareLink', { projectId, label: 'Jo Okafor', allowDownload: true });
+  await user.create('shareLink', {
+    projectId,
+    label: 'Building control',
+    expiresAt: '2020-01-01T00:00:00Z',
+  });
+  const { page } = await openPhone(user);
+  await pressButtons(page, /^Kingfisher Wharf/, 'Project links');
+  await expect(page.getByText('Expired', { exact: true })).toBeVisible();
+  await captureScreen(page, 'share-links-expired');
+
+  await pressButtons(page, 'Edit Jo Okafor');
+  await captureScreen(page, 'share-links-edit');
+
+  await pressButtons(page, 'Close');
+  await user.update('project', project, { archived: true });
+  await expect(page.getByText(/^This project is archived/)).toBeVisible();
+  await captureScreen(page, 'share-links-archived');
+
+  await user.applyOp(buildDeleteOp('project', projectId));
+  await expect(page.getByText('Its links no longer work.')).toBeVisible();
+  await captureScreen(page, 'share-links-deleted');
 });
