@@ -3,8 +3,8 @@ import { useCallback } from 'react';
 import { BackHandler } from 'react-native';
 
 /**
- * Replaces Android Back on the focused screen while `isEnabled`. For a tab, which Back leaves
- * without removing it, so that `usePreventRemove` does not apply. `onBack` must be stable.
+ * Replaces Android Back on the focused screen while `isEnabled`. Unlike `usePreventRemove`, it
+ * works on a tab and leaves the app's own navigation alone. `onBack` must be stable.
  */
 export function useAndroidBack(isEnabled: boolean, onBack: () => void): void {
   useFocusEffect(

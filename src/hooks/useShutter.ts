@@ -45,7 +45,7 @@ export function useShutter(galleryId: string, isCameraAllowed: boolean) {
     shotCount,
     savedPhotoIds,
     takeShot,
-    /** Runs `leave` once no shot needs the camera, because leaving the screen releases it. */
-    runAfterShots: (leave: () => void) => enqueue(leave),
+    /** Runs a callback once no shot needs the camera, because leaving the screen releases it. */
+    runAfterShots: enqueue,
   };
 }

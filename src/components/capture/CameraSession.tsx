@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { IconButton } from '@/components/common/IconButton';
 import { Text } from '@/components/common/Text';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useCaptureMode } from '@/hooks/useCaptureMode';
 import { useChildren } from '@/hooks/useRecords';
@@ -21,11 +22,12 @@ interface CameraSessionProps {
   isFocused: boolean;
   onError: () => void;
   onPinPhoto: (photoId: string) => void;
+  /** Must be stable. */
   onDone: () => void;
 }
 
 export function CameraSession(props: CameraSessionProps) {
-  const { gallery, isAllowed, isFocused, onPinPhoto } = props;
+  const { gallery, isAllowed, isFocused, onPinPhoto, onDone } = props;
   const { cameraRef, shotCount, savedPhotoIds, takeShot, runAfterShots } = useShutter(
     gallery.id,
     isAllowed,
@@ -40,6 +42,9 @@ export function CameraSession(props: CameraSessionProps) {
   const markReady = useCallback(() => setIsReady(true), []);
   const isCameraOn = isAllowed && isFocused;
   if (isReady && !isCameraOn) setIsReady(false);
+
+  const finishSession = useCallback(() => void runAfterShots(onDone), [runAfterShots, onDone]);
+  useAndroidBack(true, finishSession);
 
   const pinnedShot = useAsyncAction(async () => {
     const photoId = await takeShot();
@@ -95,7 +100,7 @@ export function CameraSession(props: CameraSessionProps) {
         onModeChange={selectMode}
         onShutterPress={mode === 'pinEachShot' ? pinnedShot.run : takeShot}
         onLastPhotoPress={(photoId) => runAfterShots(() => onPinPhoto(photoId))}
-        onDone={() => runAfterShots(props.onDone)}
+        onDone={finishSession}
       />
     </>
   );

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 
 import type { Coordinates } from '@/device/captureTypes';
 
@@ -25,6 +26,21 @@ it('saves a photo for every press of a burst', async () => {
   await act(async () => [1, 2, 3].forEach(() => fireEvent.press(shutter)));
 
   expect(await screen.findByText('3 saved on this phone')).toBeOnTheScreen();
+});
+
+it('saves the pending shots before Android Back leaves', async () => {
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  const { navigation, listSynced } = await openCapture();
+  const shutter = await screen.findByRole('button', { name: 'Take photo', disabled: false });
+
+  // A synchronous `act` renders the result of Back before the sensor has answered.
+  act(() => {
+    [1, 2].forEach(() => fireEvent.press(shutter));
+    addListener.mock.lastCall?.[1]({ type: 'hardwareBackPress', timeStamp: 0 });
+  });
+  await waitFor(() => expect(navigation.getCurrentRoute()?.name).toBe('Projects'));
+
+  expect(await listSynced('photos')).toHaveLength(2);
 });
 
 it('adds the location to a shot', async () => {

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import Settings from 'lucide-react-native/icons/settings';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -24,6 +24,8 @@ export function CaptureScreen({ navigation, route }: RootScreenProps<'Capture'>)
   const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
   const [hasCameraFailed, setHasCameraFailed] = useState(false);
+
+  const goBack = useCallback(() => navigation.isFocused() && navigation.goBack(), [navigation]);
 
   if (!gallery) {
     return <DeletedScreen title="This gallery was deleted" message="Its photos went with it." />;
@@ -67,7 +69,7 @@ export function CaptureScreen({ navigation, route }: RootScreenProps<'Capture'>)
               if (!navigation.isFocused()) return;
               navigation.navigate('PhotoViewer', { photoId, isFromCapture: true });
             }}
-            onDone={() => navigation.isFocused() && navigation.goBack()}
+            onDone={goBack}
           />
         )}
       </View>
