@@ -13,7 +13,6 @@ import { showToast } from '@/components/common/Toast';
 import fieldLimits from '@/constants/fieldLimits.json';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useDevice } from '@/hooks/useDevice';
-import { useLastFieldScroll } from '@/hooks/useLastFieldScroll';
 import { usePinSheetHeight } from '@/hooks/usePinSheetHeight';
 import { useActions } from '@/hooks/useWorkspace';
 import type { Snag } from '@/types/records';
@@ -36,7 +35,6 @@ export function NewPinSheet({ isVisible, snag, onClose, onNext }: NewPinSheetPro
   const actions = useActions();
   const device = useDevice();
   const height = usePinSheetHeight();
-  const { scrollViewRef, wrapperProps } = useLastFieldScroll();
   const { control, handleSubmit, setValue } = useForm({ defaultValues: { title: '', note: '' } });
   const [title, note] = useWatch({ control, name: ['title', 'note'] });
   const [pickedFields, setPickedFields] = useState<TaskFields>({});
@@ -82,7 +80,6 @@ export function NewPinSheet({ isVisible, snag, onClose, onNext }: NewPinSheetPro
         title="New snag"
         height={height}
         isBackdropClear
-        scrollViewRef={scrollViewRef}
         errorMessage={saving.errorMessage}
         // After a failed save, the way out is to discard the text.
         hasUnsavedText={hasSaveFailed}
@@ -135,16 +132,14 @@ export function NewPinSheet({ isVisible, snag, onClose, onNext }: NewPinSheetPro
             onChange={(changes) => setPickedFields({ ...pickedFields, ...changes })}
           />
         </Section>
-        <View {...wrapperProps}>
-          <FormTextField
-            control={control}
-            name="note"
-            label="Note"
-            placeholder="Optional. Only your team sees it"
-            multiline
-            maxLength={fieldLimits.noteText}
-          />
-        </View>
+        <FormTextField
+          control={control}
+          name="note"
+          label="Note"
+          placeholder="Optional. Only your team sees it"
+          multiline
+          maxLength={fieldLimits.noteText}
+        />
       </Sheet>
       <ConfirmDialog
         isVisible={isVisible && isConfirmingUndo}

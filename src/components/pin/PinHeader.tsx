@@ -4,24 +4,23 @@ import { View } from 'react-native';
 import { PinMarker } from '@/components/common/PinMarker';
 import { Tag } from '@/components/common/Tag';
 import { Text } from '@/components/common/Text';
+import { useToday } from '@/hooks/useToday';
 import type { Snag } from '@/types/records';
-import { countDaysUntil } from '@/utils/dates';
 import { joinDetails } from '@/utils/format';
+import { isOverdue } from '@/utils/snagFilters';
 import { formatSnagReference } from '@/utils/snagState';
 
 const STATE_TAGS = {
   open: { label: 'Open', tone: 'accent' },
   readyToCheck: { label: 'Open · Ready to check', tone: 'warning' },
   resolved: { label: 'Resolved', tone: 'success' },
+  overdue: { label: 'Open · Overdue', tone: 'accent' },
 } as const;
-
-function getStateTag({ state, task }: Snag) {
-  const isOverdue = state === 'open' && task.dueDate && countDaysUntil(task.dueDate) < 0;
-  return isOverdue ? ({ label: 'Open · Overdue', tone: 'accent' } as const) : STATE_TAGS[state];
-}
 
 /** The top row of a pin's sheet. `children` are the buttons at its right edge. */
 export function PinHeader({ snag, children }: { snag: Snag; children: ReactNode }) {
+  const today = useToday();
+  const tagName = snag.state === 'open' && isOverdue(snag, today) ? 'overdue' : snag.state;
   return (
     <View className="-ml-1.5 flex-row items-center gap-2">
       <PinMarker number={snag.pin.number} state={snag.state} />
@@ -29,7 +28,7 @@ export function PinHeader({ snag, children }: { snag: Snag; children: ReactNode 
         <Text variant="caption">
           {joinDetails(`Pin ${snag.pin.number}`, formatSnagReference(snag.pin))}
         </Text>
-        <Tag {...getStateTag(snag)} />
+        <Tag {...STATE_TAGS[tagName]} />
       </View>
       {children}
     </View>
