@@ -102,7 +102,9 @@ describe('Snags', () => {
 describe('a bulk due date', () => {
   it('opens the calendar on a valid date when a selected snag has one', async () => {
     const fixture = createFixture();
-    fixture.device.pickers.DatePicker = ({ value }) => <Text>Calendar on {value}</Text>;
+    fixture.device.pickers.DatePicker = function Calendar({ value }) {
+      return <Text>Calendar on {value}</Text>;
+    };
     await openSnags(fixture);
     await press('Select snags');
     await press('Select all');
