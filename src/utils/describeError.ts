@@ -17,7 +17,7 @@ const API_ERROR_MESSAGES: Partial<Record<ErrorCode, string>> = {
   notFound: 'That no longer exists. Someone may have removed it.',
   tooLarge: 'File too large (max 25 MB)',
   unsupportedMedia: "That kind of file can't be used here.",
-  codeInvalid: "That code isn't right. Check the latest e-mail and try again.",
+  codeInvalid: "That code isn't right. Check the latest one we sent you.",
   codeExpired: 'That code has expired. Ask for a new one.',
   lastOwner: 'An organisation needs an owner. Make someone else an owner first.',
   alreadyMember: 'That person is already a member or has been invited.',

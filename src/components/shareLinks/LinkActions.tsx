@@ -17,7 +17,7 @@ export function LinkActions({ link, canRevoke }: { link: ShareLink; canRevoke: b
   const { revokeShareLinks } = useActions();
   const [isConfirming, setIsConfirming] = useState(false);
   return (
-    <View className="min-h-touchTarget flex-row flex-wrap items-center gap-2">
+    <View className="min-h-touchTarget flex-row flex-wrap content-center items-center gap-2">
       <SendButtons link={link} />
       {canRevoke && (
         <Button

@@ -40,23 +40,11 @@ export function LinkCard({ link, showsScope }: LinkCardProps) {
 
   return (
     <Card className={`px-4 pt-3.5 ${isViewer ? 'pb-1' : 'pb-4'}`}>
-      <View className="flex-row items-start">
-        <View className="flex-1 gap-0.5 pt-0.5">
-          <Text variant="heading" numberOfLines={2}>
-            {link.label}
-          </Text>
-          <Text variant="caption">
-            {joinDetails(showsScope && scopeName, describeLinkAccess(link))}
-          </Text>
-          {hasUnsyncedEdit ? (
-            <Text variant="caption" color="warningText">
-              Your change applies once synced
-            </Text>
-          ) : (
-            <Text variant="caption">{describeLinkUse(link)}</Text>
-          )}
-        </View>
-        <View className="-mt-2.5 flex-row items-center">
+      <View className="-mt-2.5 flex-row items-start">
+        <Text variant="heading" numberOfLines={2} className="flex-1 py-3">
+          {link.label}
+        </Text>
+        <View className="flex-row items-center">
           {canEdit && (
             <View className="-mr-2">
               <IconButton
@@ -69,6 +57,18 @@ export function LinkCard({ link, showsScope }: LinkCardProps) {
           )}
           <LinkCommentsButton link={link} />
         </View>
+      </View>
+      <View className="-mt-2.5 gap-0.5" style={{ pointerEvents: 'none' }}>
+        <Text variant="caption">
+          {joinDetails(showsScope && scopeName, describeLinkAccess(link))}
+        </Text>
+        {hasUnsyncedEdit ? (
+          <Text variant="caption" color="warningText">
+            Your change applies once synced
+          </Text>
+        ) : (
+          <Text variant="caption">{describeLinkUse(link)}</Text>
+        )}
       </View>
       <Divider className="mt-3.5" />
       <SwitchRow

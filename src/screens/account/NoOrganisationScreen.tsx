@@ -19,7 +19,7 @@ export function NoOrganisationScreen() {
           icon={Users}
           pin="none"
           title="You're not in an organisation"
-          message="Create your own, or ask a colleague to invite you."
+          message="Create one, or ask for an invitation."
           action={{ label: 'Create organisation', icon: Plus, onPress: () => setIsCreating(true) }}
         />
         <InvitationCards />
