@@ -38,3 +38,15 @@ test('sign-in', async ({ openPhone, inbox }) => {
   await expect(page.getByText(/link has expired/)).toBeVisible();
   await captureScreen(page, 'sign-in-link-expired');
 });
+
+test('an ended session', async ({ openPhone, createUser }) => {
+  const phone = await openPhone(await createUser());
+  const { page } = phone;
+  await expect(getControl(page, 'Sync status: Synced')).toBeVisible();
+  await page.route(/\/sync\?/, (route) =>
+    route.fulfill({ status: 401, json: { code: 'unauthorised', message: 'The session ended.' } }),
+  );
+  await phone.restart();
+  await expect(page.getByText(/been signed out/)).toBeVisible();
+  await captureScreen(page, 'sign-in-session-ended');
+});
