@@ -19,7 +19,6 @@ export function createServices(device: Device, adapter?: AxiosAdapter) {
     // A request is always tried, and its failure is shown at once with Retry.
     defaultOptions: {
       queries: { networkMode: 'always', retry: false, gcTime: 0 },
-      mutations: { networkMode: 'always', gcTime: 0 },
     },
   });
   let workspace: Workspace | undefined;

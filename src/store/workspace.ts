@@ -52,7 +52,6 @@ export class Workspace {
     uploadCount: 0,
     issueCount: 0,
     isOffline: false,
-    isSyncing: false,
     hasError: false,
     lastSyncedAt: undefined,
   }));
@@ -137,7 +136,6 @@ export class Workspace {
   /** Resolves after a cycle that started later than this call. Never rejects: see `status`. */
   readonly sync = coalesceTask(async () => {
     if (this.context.signal.aborted) return;
-    this.status.setState({ isSyncing: true });
     const reachabilityCheck = this.clearOfflineIfReachable();
     const outcome = await this.runCycle().catch((error: unknown): CycleOutcome => {
       const isFirstFailure = !this.status.getState().hasError;
@@ -148,7 +146,6 @@ export class Workspace {
     });
     await reachabilityCheck;
     this.status.setState({
-      isSyncing: false,
       isOffline: outcome === 'offline',
       hasError: outcome === 'failed',
       ...(outcome === 'completed' && { lastSyncedAt: this.context.clock.getTimestamp() }),

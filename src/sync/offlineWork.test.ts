@@ -164,7 +164,7 @@ describe('work made offline', () => {
 
     await phone.sync();
 
-    expect(await onlineStatus).toMatchObject({ isSyncing: true, uploadCount: 1 });
+    expect(await onlineStatus).toMatchObject({ uploadCount: 1 });
   });
 
   it('is sent for an organisation that the memberships no longer name', async () => {

@@ -78,7 +78,6 @@ export interface Snag {
 export interface ProjectSummary {
   project: Project;
   galleryCount: number;
-  photoCount: number;
   counts: SnagCounts;
   coverPhoto: Photo | undefined;
 }

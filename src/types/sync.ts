@@ -3,7 +3,6 @@ export interface SyncStatus {
   pendingCount: number;
   issueCount: number;
   isOffline: boolean;
-  isSyncing: boolean;
   /** The last cycle failed although the server was reachable. */
   hasError: boolean;
   lastSyncedAt: string | undefined;

@@ -6,7 +6,6 @@ const SYNCED: SyncStatus = {
   pendingCount: 0,
   issueCount: 0,
   isOffline: false,
-  isSyncing: false,
   hasError: false,
   lastSyncedAt: '2027-01-11T09:00:00Z',
 };

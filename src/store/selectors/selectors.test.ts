@@ -140,7 +140,7 @@ describe('lists and counts', () => {
     expect(getSnag(view, pin.id)).toBeUndefined();
     expect(listShareLinks(view)).toEqual([]);
     expect(listProjectSummaries(view)).toMatchObject([
-      { galleryCount: 0, photoCount: 0, counts: { readyToCheck: 0 } },
+      { galleryCount: 0, counts: { readyToCheck: 0 } },
     ]);
   });
 

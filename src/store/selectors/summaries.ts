@@ -24,12 +24,10 @@ export function listProjectSummaries(view: RecordView): readonly ProjectSummary[
     listChildren(view, 'project').map((project) =>
       view.derive(project.id, 'summary', () => {
         const galleries = listChildren(view, 'gallery', project.id);
-        const photoLists = galleries.map(({ id }) => listChildren(view, 'photo', id));
-        const coverGallery = galleries[photoLists.findIndex((photos) => photos.length > 0)];
+        const coverGallery = galleries.find(({ id }) => listChildren(view, 'photo', id).length > 0);
         return {
           project,
           galleryCount: galleries.length,
-          photoCount: photoLists.reduce((total, photos) => total + photos.length, 0),
           counts: countSnags(view, { type: 'project', id: project.id }),
           coverPhoto: coverGallery && getCoverPhoto(view, coverGallery.id),
         };
