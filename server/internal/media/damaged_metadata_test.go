@@ -52,3 +52,18 @@ func TestRenditionJobDoesNotRetryADamagedImage(t *testing.T) {
 
 	assert.NoError(t, owner.Server.Jobs.RunTask(t.Context(), media.TaskBuildRenditions, blobKey))
 }
+
+func TestColourProfileWithAHugeCurveInALookupTableIsIgnored(t *testing.T) {
+	t.Parallel()
+	profile := make([]byte, 208)
+	copy(profile[8:], "\x04\x00\x00\x00mntrRGB XYZ ")
+	copy(profile[36:], "acsp")
+	copy(profile[68:], "\x00\x00\xf6\xd6\x00\x01\x00\x00\x00\x00\xd3\x2d")
+	copy(profile[128:], "\x00\x00\x00\x01A2B0\x00\x00\x00\x90\x00\x00\x00\x40")
+	copy(profile[144:], "mAB \x00\x00\x00\x00\x03\x03\x00\x00\x00\x00\x00\x20")
+	copy(profile[176:], "curv\x00\x00\x00\x00\xff\xff\xff\xff")
+
+	response := requestThumbnail(signInOwner(t), encodeJPEGWithSegment(t, 0xE2, "ICC_PROFILE\x00\x01\x01"+string(profile)))
+
+	apptest.RequireStatus(t, response, http.StatusOK)
+}
